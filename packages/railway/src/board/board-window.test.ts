@@ -1,0 +1,74 @@
+import { describe, expect, it } from 'vitest';
+import { india, iso } from '../test';
+import type { TerminalMovement } from '../wire';
+import { isOnBoard, isOverdue, movementTime } from '.';
+
+const dueAtSix = (overrides: Partial<TerminalMovement> = {}) =>
+  ({
+    trainNo: '12760',
+    trainName: { en: 'Charminar Express' },
+    terminalCode: 'HYB',
+    kind: 'DEP',
+    scheduled: iso('18:00'),
+    expected: null,
+    platform: null,
+    status: 'ONTIME',
+    ...overrides,
+  }) satisfies TerminalMovement;
+
+const late = dueAtSix({ expected: iso('18:40'), status: 'LATE' });
+
+describe('a terminal board', () => {
+  it('goes by the expected time, or the scheduled one with no report', () => {
+    expect(movementTime(late)).toBe(india('18:40'));
+    expect(movementTime(dueAtSix())).toBe(india('18:00'));
+  });
+
+  it.each([
+    ['2027-01-12 17:59:59', false],
+    ['2027-01-12 18:00', true],
+    ['18:30', true],
+    ['18:30:01', false],
+  ])('at %s lists the unreported 18:00: %s', (time, isListed) => {
+    expect(isOnBoard(dueAtSix(), india(time))).toBe(isListed);
+  });
+
+  it('lists a train that is a day late', () => {
+    const dayLate = { ...late, expected: iso('2027-01-14 19:00') };
+
+    expect(isOnBoard(dayLate, india('2027-01-14 18:00'))).toBe(true);
+  });
+
+  it('drops a train 30 minutes after it left', () => {
+    const gone = dueAtSix({ expected: iso('18:40'), status: 'DEPARTED' });
+
+    expect(isOnBoard(gone, india('19:10'))).toBe(true);
+    expect(isOnBoard(gone, india('19:10:01'))).toBe(false);
+  });
+
+  it.each(['LATE', 'CANCELLED'] as const)(
+    'keeps a %s train that riders were waiting for until 3 h past its time',
+    (status) => {
+      expect(isOnBoard({ ...late, status }, india('21:40'))).toBe(true);
+      expect(isOnBoard({ ...late, status }, india('21:40:01'))).toBe(false);
+    },
+  );
+});
+
+describe('"No recent report"', () => {
+  it('is said of a reported train 5 minutes past its expected time', () => {
+    expect(isOverdue(late, india('18:45'))).toBe(false);
+    expect(isOverdue(late, india('18:45:01'))).toBe(true);
+  });
+
+  it('is not said of a train that nobody has reported on', () => {
+    expect(isOverdue(dueAtSix(), india('18:20'))).toBe(false);
+  });
+
+  it.each(['ARRIVED', 'DEPARTED', 'CANCELLED'] as const)(
+    'is not said of a train that is %s',
+    (status) => {
+      expect(isOverdue({ ...late, status }, india('19:00'))).toBe(false);
+    },
+  );
+});
