@@ -9,7 +9,7 @@ export type Point = readonly [lat: number, lon: number];
 
 const EARTH_RADIUS_KM = 6371;
 
-const radians = (degrees: number): number => (degrees * Math.PI) / 180;
+export const radians = (degrees: number): number => (degrees * Math.PI) / 180;
 
 /** The straight-line distance between two places. */
 export function haversineKm(from: Position, to: Position): number {

@@ -1,0 +1,2 @@
+export * from './along-path';
+export * from './track-path';
