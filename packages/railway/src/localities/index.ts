@@ -1,0 +1,2 @@
+export * from './locality';
+export * from './nearest-stations';

@@ -1,0 +1,26 @@
+import { romanize } from './romanize';
+
+const SPELLINGS: readonly (readonly [RegExp, string])[] = [
+  [/tion/g, 'shan'],
+  [/igh/g, 'ai'],
+  [/d?ge$/, 'j'],
+  [/c(?=[eiy])/g, 's'],
+  [/c(?!c?h)|q/g, 'k'],
+  [/x/g, 'ks'],
+  [/z/g, 'j'],
+  [/ph/g, 'f'],
+  [/([bcdgjkst])h+/g, '$1'],
+  [/[ao]w(?![aeiou])|ou/g, 'au'],
+  [/w/g, 'v'],
+  [/ee|y/g, 'i'],
+  [/oo/g, 'u'],
+  [/([a-z])\1+/g, '$1'],
+];
+
+/** One spelling for all the ways of writing a word: pally, palli, పల్లి. */
+export function soundOf(word: string): string {
+  return SPELLINGS.reduce(
+    (sound, [spelling, plain]) => sound.replace(spelling, plain),
+    romanize(word),
+  );
+}

@@ -1,0 +1,17 @@
+import { LANGUAGES, localize } from '../language';
+import type { Station } from '../network';
+import { createMatcher } from './matcher';
+
+/** Finds stations by code or by any of their names, the busier first. */
+export function createStationMatcher(
+  stations: readonly Station[],
+): (query: string) => Station[] {
+  return createMatcher(stations, (station) => ({
+    names: [
+      ...LANGUAGES.map((language) => localize(station.names, language)),
+      ...station.aliases,
+    ],
+    code: station.code,
+    weight: Number(station.isCore) + Number(station.isTerminal),
+  }));
+}
