@@ -1,0 +1,30 @@
+import { readTranslations } from './network/names';
+import { readRoutes } from './network/routes';
+import { readStations } from './network/stations';
+import { readLake, readTrack } from './network/track';
+import { subfolder, type Folder, type Warn } from './table';
+import { readSchedule } from './timetable/schedule';
+
+/**
+ * Checks the tables and gives every asset, by its file's name.
+ *
+ * @throws DataError at the first fault in a table.
+ */
+export function buildAssets(
+  tables: Folder,
+  warn: Warn,
+): Record<string, object> {
+  const translate = readTranslations(tables, warn);
+  const stations = readStations(tables, translate);
+  const routes = readRoutes(tables, stations, translate);
+
+  return {
+    'stations.json': stations,
+    'routes.json': routes,
+    'schedule.json': readSchedule(subfolder(tables, 'gtfs')),
+    'track.json': {
+      trackSections: readTrack(tables, routes),
+      lake: readLake(tables),
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import { isServiceDate } from '@jodi/railway/time';
+import * as v from 'valibot';
+
+// Each message completes the sentence `COLUMN "VALUE" …`.
+
+export const text = v.string();
+
+/** Items with semicolons between them. */
+export const list = v.pipe(
+  v.optional(v.string(), ''),
+  v.transform((items) =>
+    items
+      .split(';')
+      .map((item) => item.trim())
+      .filter(Boolean),
+  ),
+);
+
+/** A station's or a route's code, in capitals. */
+export const code = v.pipe(
+  v.string(),
+  v.toUpperCase(),
+  v.regex(/^[A-Z][A-Z\d-]*$/, 'is not a code such as HTCY'),
+);
+
+export const trainNo = v.pipe(
+  v.string(),
+  v.regex(/^\d{5}$/, 'is not a five-digit train number'),
+);
+
+export const flag = v.pipe(
+  v.string(),
+  v.parseBoolean(undefined, 'is neither 1 nor 0'),
+);
+
+export const decimal = v.pipe(
+  v.string(),
+  v.regex(/^-?\d+([.,]\d+)?$/, 'is not a number'),
+  v.transform((digits) => Number(digits.replace(',', '.'))),
+);
+
+export const whole = v.pipe(
+  v.string(),
+  v.regex(/^\d{1,9}([.,]00?)?$/, 'is not a whole number in plain digits'),
+  v.transform((digits) => parseInt(digits)),
+);
+
+function degrees(min: number, max: number): v.GenericSchema<string, number> {
+  const message = `is not near Hyderabad, which lies between ${min} and ${max}`;
+  return v.pipe(decimal, v.minValue(min, message), v.maxValue(max, message));
+}
+
+export const latitude = degrees(16, 19);
+export const longitude = degrees(77, 80);
+
+/** Minutes since midnight. Hours may pass 23. */
+export const time = v.pipe(
+  v.string(),
+  v.regex(/^\d\d?:[0-5]\d(:[0-5]\d)?$/, 'is not a time such as 18:05'),
+  v.transform((clock) => {
+    const [hours, minutes] = clock.split(':');
+    return Number(hours) * 60 + Number(minutes);
+  }),
+);
+
+export const date = v.pipe(
+  v.string(),
+  v.transform((day) => day.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')),
+  v.check(isServiceDate, 'is not a date such as 20251109'),
+);
