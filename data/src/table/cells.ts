@@ -23,9 +23,30 @@ export const code = v.pipe(
   v.regex(/^[A-Z][A-Z\d-]*$/, 'is not a code such as HTCY'),
 );
 
-export const trainNo = v.pipe(
+/** One of a few words, in any case. */
+export function oneOf<const Word extends string>(
+  words: readonly Word[],
+): v.GenericSchema<string, Word> {
+  return v.pipe(
+    v.string(),
+    v.transform((given) =>
+      words.find((word) => word.toLowerCase() === given.toLowerCase()),
+    ),
+    v.picklist(words, `is not one of ${words.join(', ')}`),
+  );
+}
+
+/** Digits that a spreadsheet may have taken for a number, and given decimals. */
+export const numeral = v.pipe(
   v.string(),
-  v.regex(/^\d{5}$/, 'is not a five-digit train number'),
+  v.transform((digits) => digits.replace(/[.,]00?$/, '')),
+);
+
+/** A special train's begins with a zero, which a spreadsheet drops. */
+export const trainNo = v.pipe(
+  numeral,
+  v.regex(/^\d{4,5}$/, 'is not a five-digit train number'),
+  v.transform((digits) => digits.padStart(5, '0')),
 );
 
 export const flag = v.pipe(
@@ -40,9 +61,16 @@ export const decimal = v.pipe(
 );
 
 export const whole = v.pipe(
+  numeral,
+  v.regex(/^\d{1,9}$/, 'is not a whole number in plain digits'),
+  v.transform(Number),
+);
+
+export const rupees = v.pipe(
   v.string(),
-  v.regex(/^\d{1,9}([.,]00?)?$/, 'is not a whole number in plain digits'),
-  v.transform((digits) => parseInt(digits)),
+  v.transform((price) => price.replace(/^(₹|Rs\.?) ?|,(?=\d{3})/gi, '')),
+  whole,
+  v.minValue(1, 'is less than a rupee'),
 );
 
 function degrees(min: number, max: number): v.GenericSchema<string, number> {

@@ -1,2 +1,3 @@
 export * from './models';
 export * from './network';
+export * from './terminal-call';

@@ -1,0 +1,3 @@
+export * from './break-even';
+export * from './models';
+export * from './tariff';
