@@ -79,6 +79,11 @@ export const boundaries = [
           zones: [
             { target: '.', from: 'dev', message: 'Releases hold no dev code.' },
             { target: ['packages', 'data'], from: 'apps' },
+            {
+              target: 'apps',
+              from: 'packages/railway/src/bundled/usual-platforms.ts',
+              message: 'A platform is never guessed.',
+            },
             { target: MOBILE, from: SERVER },
             { target: SERVER, from: MOBILE },
             ...Object.entries(FEATURES).flatMap(zonesOf),

@@ -1,8 +1,11 @@
+import { readChart } from './fares/chart';
+import { readFareSlabs, readPassSlabs } from './fares/slabs';
 import { readTranslations } from './network/names';
 import { readRoutes } from './network/routes';
 import { readStations } from './network/stations';
 import { readLake, readTrack } from './network/track';
 import { subfolder, type Folder, type Warn } from './table';
+import { readTerminalCalls } from './terminal/terminal-calls';
 import { readSchedule } from './timetable/schedule';
 
 /**
@@ -17,6 +20,7 @@ export function buildAssets(
   const translate = readTranslations(tables, warn);
   const stations = readStations(tables, translate);
   const routes = readRoutes(tables, stations, translate);
+  const terminals = readTerminalCalls(tables, warn);
 
   return {
     'stations.json': stations,
@@ -26,5 +30,12 @@ export function buildAssets(
       trackSections: readTrack(tables, routes),
       lake: readLake(tables),
     },
+    'fares.json': {
+      fareSlabs: readFareSlabs(tables),
+      passSlabs: readPassSlabs(tables),
+      chart: readChart(tables, stations, warn),
+    },
+    'terminal-calls.json': terminals.calls,
+    'usual-platforms.json': terminals.usualPlatforms,
   };
 }
