@@ -1,3 +1,3 @@
 export * from './change-over';
-export { changesOf, type Change, type Journey } from './journey';
+export * from './journey';
 export * from './planner';
