@@ -1,0 +1,73 @@
+import swagger from '@fastify/swagger';
+import { toJsonSchema, type JsonSchema } from '@valibot/to-json-schema';
+import type { FastifyInstance, FastifySchema } from 'fastify';
+import * as v from 'valibot';
+import manifest from '../../../package.json' with { type: 'json' };
+import type { OperatorRoute } from './operator-route';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    route?: OperatorRoute;
+  }
+}
+
+const refusalSchema = v.object({ message: v.string() });
+
+// A check written as code has no JSON Schema form, and is left out.
+function convert(schema: v.GenericSchema): JsonSchema {
+  return toJsonSchema(schema, {
+    target: 'openapi-3.0',
+    typeMode: 'input',
+    errorMode: 'ignore',
+  });
+}
+
+function describeRoute(route: OperatorRoute): FastifySchema {
+  const { params, query, body, response, contentType } = route;
+  const answer = contentType
+    ? { content: { [contentType]: { schema: { format: 'binary' } } } }
+    : response
+      ? convert(response)
+      : { type: 'null' };
+  return {
+    summary: route.summary,
+    description: `Needs a ${route.role} key.`,
+    security: route.secretIn ? [] : [{ key: [] }],
+    params: params && convert(params),
+    querystring: query && convert(query),
+    body: body && convert(body),
+    response: {
+      [(response ?? contentType) ? 200 : 204]: {
+        description: 'Done. Any change is committed.',
+        ...answer,
+      },
+      default: { description: 'Refused.', ...convert(refusalSchema) },
+    },
+  };
+}
+
+/** Describes the routes added from now on, and gives the route that says so. */
+export async function describeApi(
+  app: FastifyInstance,
+): Promise<OperatorRoute> {
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Jodi Rail operator API', version: manifest.version },
+      components: {
+        securitySchemes: { key: { type: 'http', scheme: 'bearer' } },
+      },
+    },
+    transform: ({ url, schema, route: { config } }) => ({
+      url,
+      schema: config?.route ? describeRoute(config.route) : schema,
+    }),
+  });
+
+  return {
+    method: 'GET',
+    path: '/openapi.json',
+    summary: 'This description',
+    role: 'read-only',
+    handle: () => app.swagger(),
+  };
+}

@@ -1,0 +1,22 @@
+import type { Feature } from '../../core';
+import { disruptionsView } from './data/disruption-store';
+import { positionsView } from './data/position-store';
+import { migrations } from './data/tables';
+import { feedRoute } from './presentation/feed-route';
+import { reportRoutes } from './presentation/report-routes';
+
+export { planFinder } from './data/disruption-store';
+export { liveRuns } from './data/live-runs';
+export { markHeard } from './data/position-store';
+export { recordReports } from './data/report-store';
+export type { LiveRun } from './domain/live-run';
+export type { Plan } from './domain/plan';
+export type { Report } from './domain/report';
+
+/** MMTS trains: reports, disruptions and the live feed. */
+export const commuter: Feature = {
+  migrations,
+  views: [positionsView, disruptionsView],
+  publicRoutes: [feedRoute],
+  operatorRoutes: reportRoutes,
+};

@@ -1,0 +1,19 @@
+import type { Feature, Gatekeeper } from '../../core';
+import { pruneChanges, recordChange } from './data/change-store';
+import { findKey } from './data/key-store';
+import { migrations } from './data/tables';
+import { addKeyCommands } from './presentation/key-commands';
+
+export { createKey } from './data/key-store';
+
+export const gatekeeper: Gatekeeper = {
+  identify: findKey,
+  record: recordChange,
+};
+
+/** Who may call the operator API, and what each of them has changed. */
+export const keys: Feature = {
+  migrations,
+  prune: pruneChanges,
+  commands: addKeyCommands,
+};

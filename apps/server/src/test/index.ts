@@ -1,0 +1,2 @@
+export { createOwnDatabase } from './own-database';
+export { startTestServer, type TestServer } from './test-server';
