@@ -1,5 +1,5 @@
-import SearchableMap from 'minisearch/SearchableMap';
-import { soundOf } from './sound';
+import { createNameIndex } from './name-index';
+import { findAnyReading } from './readings';
 import { wordsOf } from './words';
 
 /** What an item can be found by. */
@@ -8,43 +8,66 @@ export interface Description {
   names: readonly string[];
   /** A station code or train number, matched whole or by its start. */
   code?: string;
-  /** Of two equally good matches, the heavier comes first. */
+  /** Of two equally good matches, the heavier comes first, then the earlier. */
   weight?: number;
 }
 
-/** A search over the items that gives the best first, and none for nonsense. */
+/** A search that gives the best match first, and none for nonsense. */
+export interface Matcher<Item> {
+  (query: string): Item[];
+  /** Indexes in short turns, so that the first keystroke need not do it all. */
+  prepare: () => Promise<void>;
+}
+
+const MAX_QUERY_LENGTH = 80;
+const MAX_QUERY_WORDS = 8;
+const ITEMS_PER_TURN = 25;
+
+/** Less than a slip, so that guesses show only where nothing matches well. */
+const COST_SPREAD = 8;
+
+/** Costs nothing until it is first searched or prepared. */
 export function createMatcher<Item>(
   items: readonly Item[],
   describe: (item: Item) => Description,
-): (query: string) => Item[] {
-  const index = new SearchableMap<
-    { item: Item; penalty: number; weight: number }[]
-  >();
-  for (const item of items) {
-    const { names, code, weight = 0 } = describe(item);
-    for (const name of code ? [...names, code] : names) {
-      wordsOf(name)
-        .map(soundOf)
-        .forEach((_, start, sounds) => {
-          index
-            .fetch(sounds.slice(start).join(''), () => [])
-            .push({ item, weight, penalty: start || name === code ? 0.3 : 0 });
-        });
+): Matcher<Item> {
+  const index = createNameIndex<{
+    item: Item;
+    weight: number;
+    order: number;
+  }>();
+  let indexed = 0;
+
+  function indexUpTo(count: number): void {
+    for (const item of items.slice(indexed, count)) {
+      const { names, code = '', weight = 0 } = describe(item);
+      const entry = { item, weight, order: indexed++ };
+      for (const name of [...names, code.toLowerCase()]) index.add(entry, name);
     }
   }
 
-  return (query) => {
-    const sound = wordsOf(query.slice(0, 60)).map(soundOf).join('');
-    if (!sound) return [];
-    const slips = /\d/.test(sound) ? 0 : Math.min(2, sound.length / 5);
-    const hits = [
-      ...[...index.atPrefix(sound).values()].map((all) => [all, 0.5] as const),
-      ...index.fuzzyGet(sound, Math.floor(slips)).values(),
-    ]
-      .flatMap(([entries, cost]) =>
-        entries.map((entry) => ({ ...entry, penalty: entry.penalty + cost })),
+  async function prepare(): Promise<void> {
+    while (indexed < items.length) {
+      await new Promise((resume) => setTimeout(resume, 0));
+      indexUpTo(indexed + ITEMS_PER_TURN);
+    }
+  }
+
+  function match(query: string): Item[] {
+    const words = wordsOf(query.trim().slice(0, MAX_QUERY_LENGTH));
+    if (words.length === 0) return [];
+    indexUpTo(items.length);
+
+    const costs = findAnyReading(index, words.slice(0, MAX_QUERY_WORDS));
+    const best = Math.min(...costs.values());
+    return [...costs]
+      .filter(([, cost]) => cost < best + COST_SPREAD)
+      .sort(
+        ([a, costOfA], [b, costOfB]) =>
+          costOfA - costOfB || b.weight - a.weight || a.order - b.order,
       )
-      .sort((a, b) => a.penalty - b.penalty || b.weight - a.weight);
-    return [...new Set(hits.map((hit) => hit.item))];
-  };
+      .map(([{ item }]) => item);
+  }
+
+  return Object.assign(match, { prepare });
 }

@@ -24,3 +24,8 @@ export function soundOf(word: string): string {
     romanize(word),
   );
 }
+
+/** A sound without its vowels, on which the three scripts agree least. */
+export function consonantsOf(sound: string): string {
+  return sound.replace(/[aeiouh]/g, '');
+}

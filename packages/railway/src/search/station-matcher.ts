@@ -1,11 +1,11 @@
 import { LANGUAGES, localize } from '../language';
 import type { Station } from '../network';
-import { createMatcher } from './matcher';
+import { createMatcher, type Matcher } from './matcher';
 
 /** Finds stations by code or by any of their names, the busier first. */
 export function createStationMatcher(
   stations: readonly Station[],
-): (query: string) => Station[] {
+): Matcher<Station> {
   return createMatcher(stations, (station) => ({
     names: [
       ...LANGUAGES.map((language) => localize(station.names, language)),
