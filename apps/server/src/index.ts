@@ -1,8 +1,10 @@
 export { withDatabase } from './core/database/with-database';
+export { reasonOf } from './core/log';
 export {
   createOperatorClient,
   type OperatorClient,
 } from './core/ops/operator-client';
-export { setting } from './core/settings';
+export { readTime } from './core/ops/typed-time';
+export { loadEnvFile, setting } from './core/settings';
 export { createKey } from './features/keys';
 export { startServer, type RunningServer } from './server';
