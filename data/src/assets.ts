@@ -1,5 +1,6 @@
 import { readChart } from './fares/chart';
 import { readFareSlabs, readPassSlabs } from './fares/slabs';
+import { readLocalities } from './localities/localities';
 import { readTranslations } from './network/names';
 import { readRoutes } from './network/routes';
 import { readStations } from './network/stations';
@@ -35,6 +36,7 @@ export function buildAssets(
       passSlabs: readPassSlabs(tables),
       chart: readChart(tables, stations, warn),
     },
+    'localities.json': readLocalities(tables, stations, warn),
     'terminal-calls.json': terminals.calls,
     'usual-platforms.json': terminals.usualPlatforms,
   };

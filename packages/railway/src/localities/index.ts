@@ -1,2 +1,3 @@
 export * from './locality';
+export * from './locality-matcher';
 export * from './nearest-stations';

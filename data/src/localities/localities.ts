@@ -1,0 +1,78 @@
+import { haversineKm } from '@jodi/railway/geo';
+import type { Locality } from '@jodi/railway/localities';
+import type { Station } from '@jodi/railway/network';
+import * as v from 'valibot';
+import {
+  cell,
+  DataError,
+  indexRows,
+  readTable,
+  type Folder,
+  type Warn,
+} from '../table';
+
+const MAX_KM_FROM_A_STATION = 15;
+
+const COLUMNS = {
+  name: cell.text,
+  kind: cell.oneOf(['area', 'landmark', 'metro', 'stop']),
+  aliases: cell.list,
+  hi: v.optional(
+    v.pipe(cell.text, v.regex(/\p{sc=Devanagari}/u, 'is not in Devanagari')),
+  ),
+  te: v.optional(
+    v.pipe(cell.text, v.regex(/\p{sc=Telugu}/u, 'is not in Telugu script')),
+  ),
+  lat: cell.latitude,
+  lon: cell.longitude,
+  source: cell.text,
+};
+
+function stationAsLocality({ names, aliases, lat, lon }: Station): Locality {
+  return {
+    name: `${names.en} Railway Station`,
+    kind: 'station',
+    aliases: aliases.map((alias) => `${alias} Railway Station`),
+    hi: names.hi && `${names.hi} रेलवे स्टेशन`,
+    te: names.te && `${names.te} రైల్వే స్టేషన్`,
+    lat,
+    lon,
+  };
+}
+
+/** The places that a rider can search for: the table's, then the stations. */
+export function readLocalities(
+  tables: Folder,
+  stations: readonly Station[],
+  warn: Warn,
+): Locality[] {
+  const rows = indexRows(readTable(tables('localities.csv'), COLUMNS), (row) =>
+    row.name.toLowerCase(),
+  );
+  const railwayStations = stations.map(stationAsLocality);
+
+  for (const { name } of railwayStations) {
+    const row = rows.get(name.toLowerCase());
+    if (row) throw new DataError(row.at, `${name} is already in stops.txt`);
+  }
+  for (const row of rows.values()) {
+    const km = Math.min(...stations.map((to) => haversineKm(row, to)));
+    if (km > MAX_KM_FROM_A_STATION) {
+      warn(
+        `localities.csv puts ${row.name} ${km.toFixed()} km from a station.`,
+      );
+    }
+  }
+
+  return [...rows.values(), ...railwayStations].map(
+    ({ name, kind, aliases, hi, te, lat, lon }) => ({
+      name,
+      kind,
+      aliases,
+      hi,
+      te,
+      lat,
+      lon,
+    }),
+  );
+}
