@@ -1,10 +1,5 @@
-import {
-  firstHopFrom,
-  type Hop,
-  type HopTable,
-  type Minute,
-  type StationNo,
-} from './hops';
+import { arrivalAt, readyAt } from './earliest-arrivals';
+import { countWhile, type Hop, type Minute, type Stop } from './hops';
 import { MIN_CHANGE_MIN } from './journey';
 
 /** A stretch on one train, and the rest of the way. */
@@ -14,51 +9,70 @@ export interface Leg {
   onward: Leg | undefined;
 }
 
-interface Trip {
-  origin: StationNo;
-  destination: StationNo;
-  leaveAt: Minute;
-  arriveBy: Minute;
+interface Search {
+  arrivals: readonly Minute[];
+  origin: Stop;
+  /** By stop, the last way on from it that is still in time. */
+  latest: (Leg | undefined)[];
+  /** The legs that this round has found. */
+  found: Leg[];
 }
 
 /**
- * Of the ways to arrive in time, the one on the fewest trains that leaves last.
+ * Of the ways to arrive soonest, the one on the fewest trains that leaves last.
  * It works back from the destination, allowing one more train each round.
  */
-export function fewestTrains(table: HopTable, trip: Trip): Leg | undefined {
-  let legs = new Array<Leg | undefined>(table.stationNos.size);
-  for (let round = 0; round < legs.length && !legs[trip.origin]; round++) {
-    legs = withOneMoreTrain(table, trip, legs);
-  }
-  return legs[trip.origin];
-}
+export function fewestTrains(
+  arrivals: readonly Minute[],
+  origin: Stop,
+  destination: Stop,
+): Leg | undefined {
+  const latest = new Array<Leg | undefined>(arrivals.length);
+  const search: Search = { arrivals, origin, latest, found: [] };
 
-/** `known` holds, for each station, the last way on that is still in time. */
-function withOneMoreTrain(
-  table: HopTable,
-  { origin, destination, leaveAt, arriveBy }: Trip,
-  known: readonly (Leg | undefined)[],
-): (Leg | undefined)[] {
-  const legs = known.slice();
-  const exits = new Array<Hop | undefined>(table.runCount);
-  let stopAt = leaveAt;
-
-  for (let place = firstHopFrom(table, arriveBy + 1) - 1; place >= 0; place--) {
-    const hop = table.hops[place];
-    if (!hop || hop.departure < stopAt) break;
-
-    const isInTime =
-      hop.to === destination
-        ? hop.arrival <= arriveBy
-        : hop.arrival + MIN_CHANGE_MIN <= (known[hop.to]?.first.boardBy ?? 0);
-    if (isInTime) exits[hop.runNo] = hop;
-
-    const last = exits[hop.runNo];
-    if (last && hop.boardBy > (legs[hop.from]?.first.boardBy ?? leaveAt - 1)) {
-      const onward = last.to === destination ? undefined : known[last.to];
-      legs[hop.from] = { first: hop, last, onward };
-      if (hop.from === origin) stopAt = hop.boardBy;
+  rideBack(search, destination, arrivalAt(arrivals, destination));
+  while (search.found.length > 0 && !latest[origin.index]) {
+    const round = search.found.filter(
+      (leg) => leg === latest[leg.first.from.index],
+    );
+    search.found = [];
+    for (const leg of round) {
+      const { from, departure } = leg.first;
+      rideBack(search, from, departure - MIN_CHANGE_MIN, leg);
     }
   }
-  return legs;
+  return latest[origin.index];
+}
+
+/** Notes where to board each train that can bring a rider to a stop in time. */
+function rideBack(
+  { arrivals, origin, latest, found }: Search,
+  stop: Stop,
+  arriveBy: Minute,
+  onward?: Leg,
+): void {
+  const inTime = countWhile(stop.hopsIn, (hop) => hop.arrival <= arriveBy);
+  for (let place = inTime - 1; place >= 0; place--) {
+    const last = stop.hopsIn[place];
+    if (!last || last.arrival < arrivalAt(arrivals, stop)) return;
+    if (last.arrival <= departureOf(latest[origin.index])) return;
+
+    let first: Hop | undefined = last;
+    while (first && first.arrival >= arrivalAt(arrivals, first.to)) {
+      const { from, departure } = first;
+      if (
+        departure >= readyAt(arrivals, from) &&
+        departure > departureOf(latest[from.index])
+      ) {
+        const leg = { first, last, onward };
+        latest[from.index] = leg;
+        found.push(leg);
+      }
+      first = first.previous;
+    }
+  }
+}
+
+function departureOf(leg: Leg | undefined): Minute {
+  return leg?.first.departure ?? 0;
 }

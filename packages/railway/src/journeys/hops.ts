@@ -5,86 +5,104 @@ import { MINUTE, type Instant } from '../time';
 /** Whole minutes since the epoch: plans are made by the times riders see. */
 export type Minute = number;
 
-/** A station's place in the arrays that a search keeps. */
-export type StationNo = number;
-
-/** A train's move from one call that riders can use to the next. */
-export interface Hop {
-  from: StationNo;
-  to: StationNo;
-  runNo: number;
-  /** Neither this nor `arrival` runs backwards, even if the reports do. */
-  departure: Minute;
-  arrival: Minute;
-  /** The departure that riders are shown, so never later than `departure`. */
-  boardBy: Minute;
-  run: Run;
-  fromCall: Call;
-  toCall: Call;
-  /** The same train's following hop. */
-  next: Hop | undefined;
-}
-
-export interface HopTable {
-  /** In order of departure. */
-  hops: readonly Hop[];
-  stationNos: ReadonlyMap<StationId, StationNo>;
-  runCount: number;
-}
-
 export function minuteAt(instant: Instant): Minute {
   return Math.floor(instant / MINUTE);
 }
 
-export function createHopTable(runs: readonly Run[]): HopTable {
-  const hops: Hop[] = [];
-  const stationNos = new Map<StationId, StationNo>();
-  const numberOf = ({ stationId }: Call): StationNo => {
-    const stationNo = stationNos.get(stationId) ?? stationNos.size;
-    if (stationNo === stationNos.size) stationNos.set(stationId, stationNo);
-    return stationNo;
+/** A train's move from one call that riders can use to the next. */
+export interface Hop {
+  from: Stop;
+  to: Stop;
+  departure: Minute;
+  arrival: Minute;
+  previous: Hop | undefined;
+  next: Hop | undefined;
+  run: Run;
+  fromCall: Call;
+  toCall: Call;
+}
+
+/** A station, with the trains through it. */
+export interface Stop {
+  /** Its place in the arrays that a search keeps. */
+  index: number;
+  /** In order of arrival. */
+  hopsIn: Hop[];
+  /** The hops to each stop that comes next, in order of departure. */
+  links: { to: Stop; hops: Hop[] }[];
+}
+
+export type Stops = ReadonlyMap<StationId, Stop>;
+
+export function stopsOf(runs: readonly Run[]): Stops {
+  const stops = new Map<StationId, Stop>();
+  const stopOf = ({ stationId }: Call): Stop => {
+    const known = stops.get(stationId);
+    const stop = known ?? { index: stops.size, hopsIn: [], links: [] };
+    if (!known) stops.set(stationId, stop);
+    return stop;
   };
 
-  runs.forEach((run, runNo) => {
-    const [first, ...rest] = run.calls.filter(
-      (call, index) => !call.isCancelled && !hasLeft(run, index),
-    );
-    if (!first) return;
-
+  for (const run of runs) {
+    const [first, ...rest] = usableCalls(run);
+    if (!first) continue;
     let previous: Hop | undefined;
     for (const toCall of rest) {
       const fromCall = previous?.toCall ?? first;
-      const boardBy = minuteAt(fromCall.departure);
-      const departure = Math.max(boardBy, previous?.arrival ?? boardBy);
-      const hop: Hop = {
-        from: previous?.to ?? numberOf(first),
-        to: numberOf(toCall),
-        runNo,
-        departure,
-        arrival: Math.max(departure, minuteAt(toCall.arrival)),
-        boardBy,
+      previous = connect({
+        from: previous?.to ?? stopOf(first),
+        to: stopOf(toCall),
+        departure: minuteAt(fromCall.departure),
+        arrival: minuteAt(toCall.arrival),
+        previous,
+        next: undefined,
         run,
         fromCall,
         toCall,
-        next: undefined,
-      };
-      if (previous) previous.next = hop;
-      hops.push(hop);
-      previous = hop;
+      });
     }
-  });
+  }
 
-  hops.sort((a, b) => a.departure - b.departure);
-  return { hops, stationNos, runCount: runs.length };
+  for (const { hopsIn, links } of stops.values()) {
+    hopsIn.sort((a, b) => a.arrival - b.arrival);
+    for (const { hops } of links)
+      hops.sort((a, b) => a.departure - b.departure);
+  }
+  return stops;
 }
 
-/** The place of the first hop that leaves at or after a minute. */
-export function firstHopFrom({ hops }: HopTable, minute: Minute): number {
+/** A call that the reports put before an earlier one is nothing to plan by. */
+function usableCalls(run: Run): Call[] {
+  let latest = 0;
+  return run.calls.filter((call, index) => {
+    const isUsable =
+      !call.isCancelled && !hasLeft(run, index) && call.arrival >= latest;
+    if (isUsable) latest = call.departure;
+    return isUsable;
+  });
+}
+
+function connect(hop: Hop): Hop {
+  const { from, to, previous } = hop;
+  const link = from.links.find((each) => each.to === to);
+  if (link) link.hops.push(hop);
+  else from.links.push({ to, hops: [hop] });
+  to.hopsIn.push(hop);
+  if (previous) previous.next = hop;
+  return hop;
+}
+
+/** How many hops pass a test that only those at the start of a list pass. */
+export function countWhile(
+  hops: readonly Hop[],
+  test: (hop: Hop) => boolean,
+): number {
   let low = 0;
   let high = hops.length;
   while (low < high) {
     const middle = (low + high) >> 1;
-    if ((hops[middle]?.departure ?? minute) < minute) low = middle + 1;
+    const hop = hops[middle];
+    if (hop && test(hop)) low = middle + 1;
     else high = middle;
   }
   return low;

@@ -2,9 +2,9 @@ import type { StationId, StationPair } from '../network';
 import type { Run } from '../runs';
 import { MINUTE, type Instant, type TimeWindow } from '../time';
 import { ridesOn } from './change-stations';
-import { earliestArrivals, NEVER } from './earliest-arrivals';
+import { arrivalAt, earliestArrivals, NEVER } from './earliest-arrivals';
 import { fewestTrains } from './fewest-trains';
-import { createHopTable, minuteAt, type HopTable, type Minute } from './hops';
+import { minuteAt, stopsOf, type Minute, type Stops } from './hops';
 import type { Journey } from './journey';
 
 /**
@@ -28,60 +28,65 @@ export interface Planner {
 
 /** A planner that uses no cancelled call, and no train that has already left. */
 export function createPlanner(runs: readonly Run[]): Planner {
-  const table = createHopTable(runs);
-
+  const stops = stopsOf(runs);
   return {
-    journey: (pair, leaveAt) => plan(table, pair, minuteAt(leaveAt))?.journey,
-
-    journeys(pair, { start, end }) {
-      const byArrival = new Map<Minute, Journey>();
-      let next = plan(table, pair, minuteAt(start));
-      while (next && next.departure <= minuteAt(end)) {
-        // A later start for the same arrival can only mean more changes.
-        if (!byArrival.has(next.arrival)) {
-          byArrival.set(next.arrival, next.journey);
-        }
-        next = plan(table, pair, next.departure + 1);
-      }
-      return [...byArrival.values()];
-    },
-
-    arrivals(fromId, leaveAt) {
-      const reached = new Map<StationId, Instant>();
-      const origin = table.stationNos.get(fromId);
-      if (origin === undefined) return reached;
-
-      const arrivals = earliestArrivals(table, origin, minuteAt(leaveAt));
-      table.stationNos.forEach((station, stationId) => {
-        const arrival = arrivals[station] ?? NEVER;
-        if (station !== origin && arrival < NEVER) {
-          reached.set(stationId, arrival * MINUTE);
-        }
-      });
-      return reached;
-    },
+    journey: (pair, leaveAt) =>
+      bestPlan(stops, pair, minuteAt(leaveAt))?.journey,
+    journeys: (pair, window) => journeysIn(stops, pair, window),
+    arrivals: (fromId, leaveAt) => arrivalsFrom(stops, fromId, leaveAt),
   };
 }
 
-function plan(
-  table: HopTable,
+function bestPlan(
+  stops: Stops,
   { fromId, toId }: StationPair,
   leaveAt: Minute,
 ): { journey: Journey; departure: Minute; arrival: Minute } | undefined {
-  const origin = table.stationNos.get(fromId);
-  const destination = table.stationNos.get(toId);
-  if (origin === undefined || destination === undefined) return undefined;
+  const origin = stops.get(fromId);
+  const destination = stops.get(toId);
+  if (!origin || !destination || origin === destination) return undefined;
 
-  const arrivals = earliestArrivals(table, origin, leaveAt, destination);
-  const arriveBy = arrivals[destination] ?? NEVER;
-  if (origin === destination || arriveBy === NEVER) return undefined;
+  const arrivals = earliestArrivals(stops, origin, leaveAt, destination);
+  const arrival = arrivalAt(arrivals, destination);
+  const leg = fewestTrains(arrivals, origin, destination);
+  if (!leg) return undefined;
+  return {
+    journey: { rides: ridesOn(leg) },
+    departure: leg.first.departure,
+    arrival,
+  };
+}
 
-  const leg = fewestTrains(table, { origin, destination, leaveAt, arriveBy });
-  return (
-    leg && {
-      journey: { rides: ridesOn(leg) },
-      departure: leg.first.boardBy,
-      arrival: arriveBy,
+function journeysIn(
+  stops: Stops,
+  pair: StationPair,
+  { start, end }: TimeWindow,
+): Journey[] {
+  const byArrival = new Map<Minute, Journey>();
+  let plan = bestPlan(stops, pair, minuteAt(start));
+  while (plan && plan.departure <= minuteAt(end)) {
+    // A later start for the same arrival can only mean more changes.
+    if (!byArrival.has(plan.arrival)) byArrival.set(plan.arrival, plan.journey);
+    plan = bestPlan(stops, pair, plan.departure + 1);
+  }
+  return [...byArrival.values()];
+}
+
+function arrivalsFrom(
+  stops: Stops,
+  fromId: StationId,
+  leaveAt: Instant,
+): Map<StationId, Instant> {
+  const reached = new Map<StationId, Instant>();
+  const origin = stops.get(fromId);
+  if (!origin) return reached;
+
+  const arrivals = earliestArrivals(stops, origin, minuteAt(leaveAt));
+  for (const [stationId, stop] of stops) {
+    const arrival = arrivalAt(arrivals, stop);
+    if (stop !== origin && arrival < NEVER) {
+      reached.set(stationId, arrival * MINUTE);
     }
-  );
+  }
+  return reached;
 }
