@@ -6,6 +6,7 @@ function complaint(issue: v.BaseIssue<unknown>): string {
   const bound = String(issue.requirement);
   if (issue.expected === 'never') return 'is not a known field';
   if (issue.input === undefined) return 'is missing';
+  if (issue.expected === 'Object') return 'must be an object';
   switch (issue.type) {
     case 'non_empty':
       return 'must not be empty';
@@ -23,12 +24,9 @@ function complaint(issue: v.BaseIssue<unknown>): string {
       return `must be a ${issue.type}`;
     case 'array':
       return 'must be an array';
-    case 'object':
-    case 'strict_object':
-      return 'must be an object';
     default:
       return issue.expected
-        ? `must be ${issue.expected.replace(/^\(|\)$/g, '').replaceAll(' | ', ' or ')}`
+        ? `must be ${issue.expected.replace(/[()]/g, '').replaceAll(' | ', ' or ')}`
         : 'is not valid';
   }
 }

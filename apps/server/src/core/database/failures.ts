@@ -13,6 +13,10 @@ export function databaseUnavailable(): Refusal {
   return new Refusal('The database is unavailable. Send this again.', 503);
 }
 
+export function liveDataUnavailable(): Refusal {
+  return new Refusal('Live data is unavailable', 503);
+}
+
 /** What to tell a caller about an error, if it came from the database. */
 export function databaseRefusal(error: Error): Refusal | undefined {
   if (!(error instanceof pg.DatabaseError)) {

@@ -2,6 +2,7 @@ import formBody from '@fastify/formbody';
 import rateLimit from '@fastify/rate-limit';
 import { formatIso, MINUTE } from '@jodi/railway/time';
 import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
+import { liveDataUnavailable } from '../database/failures';
 import { Refusal } from '../refusal';
 import { admit } from './admit';
 import { createListener, type ListenerOptions } from './listener';
@@ -44,6 +45,8 @@ function toFastifyRoute(route: OperatorRoute, options: Options): RouteOptions {
       request.sentBody = request.body;
     },
     async handler(request, reply) {
+      if (route.isLive && !store.isFresh()) throw liveDataUnavailable();
+
       const { key, method, url: path, sentBody } = request;
       const answer = await store.transact(async (transaction) => {
         const context = { ...transaction, key };

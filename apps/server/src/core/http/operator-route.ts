@@ -35,6 +35,8 @@ export interface OperatorRoute<
   role: Role;
   /** Finds the key in unchecked input, for devices that set no headers. */
   secretIn?: (request: { query: unknown; body: unknown }) => string | undefined;
+  /** It answers from views, and so with 503 when they are stale. */
+  isLive?: boolean;
   params?: v.GenericSchema<unknown, Params>;
   query?: v.GenericSchema<unknown, Query>;
   body?: v.GenericSchema<unknown, Body>;

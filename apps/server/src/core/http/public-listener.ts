@@ -1,6 +1,6 @@
 import { SCHEDULE_VERSION_HEADER } from '@jodi/railway/wire';
 import type { FastifyInstance } from 'fastify';
-import { Refusal } from '../refusal';
+import { liveDataUnavailable } from '../database/failures';
 import { cacheAnswers } from './answer-cache';
 import { createListener, type ListenerOptions } from './listener';
 import { encodingFor } from './prepared-answer';
@@ -36,9 +36,7 @@ export function createPublicListener(
     const schema = { querystring: route.query };
 
     app.get(route.path, { schema }, ({ query, headers }, reply) => {
-      if (route.isLive && !isFresh(route.views)) {
-        throw new Refusal('Live data is unavailable', 503);
-      }
+      if (route.isLive && !isFresh(route.views)) throw liveDataUnavailable();
 
       const { etag, bodyIn } = answerTo(query);
       reply

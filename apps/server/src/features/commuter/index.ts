@@ -1,8 +1,12 @@
 import type { Feature } from '../../core';
 import { disruptionsView } from './data/disruption-store';
 import { positionsView } from './data/position-store';
+import { prune } from './data/prune';
 import { migrations } from './data/tables';
+import { addDisruptionCommands } from './presentation/disruption-commands';
+import { disruptionRoutes } from './presentation/disruption-routes';
 import { feedRoute } from './presentation/feed-route';
+import { addReportCommands } from './presentation/report-commands';
 import { reportRoutes } from './presentation/report-routes';
 
 export { planFinder } from './data/disruption-store';
@@ -18,5 +22,10 @@ export const commuter: Feature = {
   migrations,
   views: [positionsView, disruptionsView],
   publicRoutes: [feedRoute],
-  operatorRoutes: reportRoutes,
+  operatorRoutes: [...reportRoutes, ...disruptionRoutes],
+  prune,
+  commands(program, ops) {
+    addReportCommands(program, ops);
+    addDisruptionCommands(program, ops);
+  },
 };

@@ -1,6 +1,6 @@
 import { runKey } from '@jodi/railway/runs';
 import { dateAt, DAY, type ServiceDate } from '@jodi/railway/time';
-import type { Context, Database, View } from '../../../core';
+import type { Context, View } from '../../../core';
 import type { Disruption } from '../domain/disruption';
 import {
   disruptedPlans,
@@ -11,11 +11,11 @@ import {
 
 const SHOWN_AHEAD = 7 * DAY;
 
-/** The disruptions of the runs that start on a range of dates. */
+/** The disruptions of the runs that start on or after a date. */
 export async function listDisruptions(
-  db: Database,
+  { db }: Pick<Context, 'db'>,
   first: ServiceDate,
-  last: ServiceDate,
+  last: ServiceDate = 'infinity',
 ): Promise<Disruption[]> {
   const rows = await db
     .selectFrom('disruptions')
@@ -23,6 +23,7 @@ export async function listDisruptions(
     .where((where) => where.between('serviceDate', first, last))
     .orderBy('serviceDate')
     .orderBy('trainNo')
+    .orderBy('kind')
     .execute();
   return rows.map((row) => ({
     ...row,
@@ -33,11 +34,12 @@ export async function listDisruptions(
 /** The disrupted runs of the coming week, by `runKey`. */
 export const disruptionsView: View<Map<string, Plan>> = {
   name: 'disruptions',
-  async load({ db, clock, network }) {
-    const now = clock();
+  async load(context) {
+    const now = context.clock();
     const first = dateAt(now - 2 * DAY);
     const last = dateAt(now + SHOWN_AHEAD);
-    return disruptedPlans(await listDisruptions(db, first, last), network);
+    const disruptions = await listDisruptions(context, first, last);
+    return disruptedPlans(disruptions, context.network);
   },
 };
 

@@ -35,6 +35,8 @@ export async function markHeard(
   { db, changed }: ChangeContext,
   heard: readonly { run: Run; at: Instant }[],
 ): Promise<void> {
+  if (heard.length === 0) return;
+
   const latest = new Map(
     heard
       .toSorted((a, b) => a.at - b.at)
@@ -48,11 +50,14 @@ export async function markHeard(
         },
       ]),
   );
+  // Every transaction locks its runs in one order, so that none can deadlock.
+  const rows = [...latest].sort(([a], [b]) => (a < b ? -1 : 1));
   await db
     .insertInto('heardRuns')
-    .values([...latest.values()])
+    .values(rows.map(([, row]) => row))
     .onConflict((conflict) =>
       conflict.columns(['serviceDate', 'trainNo']).doUpdateSet({
+        scheduledEnd: sql`excluded.scheduled_end`,
         heardAt: sql`greatest(heard_runs.heard_at, excluded.heard_at)`,
       }),
     )

@@ -1,7 +1,11 @@
-import { eachRow, type ChangeContext } from '../../../core';
+import { dateAt, DAY, HOUR } from '@jodi/railway/time';
+import { eachRow, Refusal, type ChangeContext } from '../../../core';
 import { placeReport, type Report } from '../domain/report';
 import { planFinder } from './disruption-store';
-import { markHeard } from './position-store';
+import { markHeard, positionsView } from './position-store';
+
+// Under a day, so that retracting twice cannot reach yesterday's run.
+const RECENT_HOURS = 12;
 
 /**
  * Keeps a batch of reports. One that is already kept, even if it has since
@@ -21,6 +25,7 @@ export async function recordReports(
     placeReport(report, network, planFinder(context), now),
   );
 
+  await markHeard(context, placed);
   await db
     .insertInto('reports')
     .values(
@@ -38,5 +43,56 @@ export async function recordReports(
     )
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  await markHeard(context, placed);
+}
+
+/**
+ * Takes back the latest report of a call, so that the train returns to where
+ * it was before. The report stays on record, and repeating it changes nothing.
+ *
+ * @throws Refusal if there is no such report.
+ */
+export async function retractReport(
+  { db, clock, changed }: ChangeContext,
+  call: Omit<Report, 'at'>,
+): Promise<Report> {
+  const { trainNo, serviceDate, stationId, event } = call;
+  const now = clock();
+  const standing = db.selectFrom('reports').where('retractedAt', 'is', null);
+  const found = await standing
+    .select(['serviceDate', 'trainNo', 'callIndex', 'event', 'at'])
+    .where((where) => where.and(call))
+    .$if(!serviceDate, (query) =>
+      query
+        .where('serviceDate', '>=', dateAt(now - 2 * DAY))
+        .where('at', '>=', new Date(now - RECENT_HOURS * HOUR)),
+    )
+    .orderBy('at', 'desc')
+    .executeTakeFirst();
+  if (!found) {
+    const when = serviceDate
+      ? `on ${serviceDate}`
+      : `in the last ${RECENT_HOURS} hours`;
+    throw new Refusal(
+      `Train ${trainNo} has no "${event}" report at ${stationId} ${when}`,
+      404,
+    );
+  }
+
+  const run = { serviceDate: found.serviceDate, trainNo };
+  await db
+    .updateTable('reports')
+    .set({ retractedAt: new Date(now) })
+    .where((where) => where.and(found))
+    .execute();
+  await db
+    .updateTable('heardRuns')
+    .set({
+      heardAt: standing
+        .select(({ fn }) => fn.max('at').as('at'))
+        .where((where) => where.and(run)),
+    })
+    .where((where) => where.and(run))
+    .execute();
+  changed(positionsView);
+  return { ...call, ...run, at: found.at.getTime() };
 }

@@ -16,7 +16,7 @@ declare module '../../../core/database/database' {
       receivedAt: Date;
       retractedAt: Date | null;
     };
-    heardRuns: RunId & { scheduledEnd: Date; heardAt: Date };
+    heardRuns: RunId & { scheduledEnd: Date; heardAt: Date | null };
     disruptions: RunId & {
       kind: ColumnType<Change['kind'], never, never>;
       change: Change;
@@ -47,7 +47,7 @@ export const migrations: Record<string, Migration> = {
           service_date date,
           train_no text,
           scheduled_end timestamptz not null,
-          heard_at timestamptz not null,
+          heard_at timestamptz,
           primary key (service_date, train_no)
         );
 

@@ -104,8 +104,10 @@ export function liveRun(
   const slide = (time: Instant): Instant =>
     time < now ? Math.ceil(now / MINUTE) * MINUTE : time;
   const isStanding = position.event === 'arrived';
+  const lateStart = call === origin ? plan.lateStartMin * MINUTE : 0;
+  const ready = departureAfter(position.at, call);
   const leaves = isStanding
-    ? slide(departureAfter(position.at, call))
+    ? slide(Math.max(ready, call.scheduledDeparture + lateStart))
     : position.at;
   const from = {
     run: plan,

@@ -20,7 +20,7 @@ export interface Plan extends Run {
 /** Gives nothing for a train that does not run on the date. */
 export type FindPlan = (id: RunId) => Plan | undefined;
 
-/** Lays a run's own disruptions over the timetable. */
+/** Lays a run's own disruptions over the timetable, the last of each kind. */
 export function planRun(
   { trainNo, serviceDate }: RunId,
   network: Network,
@@ -31,7 +31,7 @@ export function planRun(
   ): (Change & { kind: Kind }) | undefined =>
     disruptions
       .map(({ change }) => change)
-      .find(
+      .findLast(
         (change): change is Change & { kind: Kind } => change.kind === kind,
       );
 

@@ -1,3 +1,4 @@
+import { formatIso } from '@jodi/railway/time';
 import { serviceDateSchema } from '@jodi/railway/wire';
 import * as v from 'valibot';
 import {
@@ -6,12 +7,12 @@ import {
   stationIdSchema,
   trainNoSchema,
 } from '../../../core';
-import { recordReports } from '../data/report-store';
+import { recordReports, retractReport } from '../data/report-store';
 import { EVENTS } from '../domain/report';
 
 const MOST_IN_A_BATCH = 1000;
 
-const reportSchema = v.strictObject({
+export const reportSchema = v.strictObject({
   trainNo: trainNoSchema,
   stationId: stationIdSchema,
   event: v.picklist(EVENTS),
@@ -27,5 +28,18 @@ export const reportRoutes = [
     role: 'full',
     body: v.pipe(v.array(reportSchema), v.maxLength(MOST_IN_A_BATCH)),
     handle: ({ body }, context) => recordReports(context, body),
+  }),
+
+  operatorRoute({
+    method: 'POST',
+    path: '/reports/retract',
+    summary: 'Take back a mistaken report',
+    role: 'full',
+    body: v.omit(reportSchema, ['at']),
+    response: reportSchema,
+    async handle({ body }, context) {
+      const report = await retractReport(context, body);
+      return { ...report, at: formatIso(report.at) };
+    },
   }),
 ];
