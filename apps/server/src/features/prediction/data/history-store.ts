@@ -1,0 +1,58 @@
+import { dateAt, DAY, type ServiceDate } from '@jodi/railway/time';
+import { sql } from 'kysely';
+import type { ChangeContext, Database, View } from '../../../core';
+import { dayOf, type Day, type Timing } from '../domain/history';
+import { COUNTS_AFTER, COUNTS_FOR } from '../domain/predict';
+import { reportedRuns, type TimedReport } from '../domain/reported-runs';
+
+async function loadDay(db: Database, date: ServiceDate): Promise<Day> {
+  const { rows } = await sql<TimedReport>`
+    select distinct on (train_no, call_index, event)
+      train_no, station_id, event,
+      round(date_part('epoch', scheduled_at) * 1000) as scheduled_at,
+      round(date_part('epoch', at) * 1000) as at
+    from reports
+    where service_date = ${date} and retracted_at is null
+    order by train_no, call_index, event, at desc
+  `.execute(db);
+  return dayOf(reportedRuns(rows));
+}
+
+/**
+ * The days that predictions rest on, newest first, each under a name for its
+ * date and revision. Reports are only ever added or retracted, so counting both
+ * shows which days have to be read again.
+ */
+export const historyView: View<Map<string, Day>> = {
+  name: 'history',
+  async load({ db, clock }, previous) {
+    // A run can be reported up to two days after its service date.
+    const first = dateAt(clock() - COUNTS_FOR - 2 * DAY);
+    const { rows } = await sql<{ date: ServiceDate; revision: string }>`
+      select service_date as date, count(*) + count(retracted_at) as revision
+      from reports
+      where service_date >= ${first}
+      group by service_date
+      order by service_date desc
+    `.execute(db);
+
+    const days = new Map<string, Day>();
+    for (const { date, revision } of rows) {
+      const name = `${date} ${revision}`;
+      days.set(name, previous?.get(name) ?? (await loadDay(db, date)));
+    }
+    return days;
+  },
+};
+
+/**
+ * Has every process learn at once from reports that come late. The regular
+ * reload finds a prompt one before it counts, which keeps reporting quick.
+ */
+export function learnFrom(
+  { clock, changed }: ChangeContext,
+  reports: readonly Timing[],
+): void {
+  const promptSince = clock() - COUNTS_AFTER / 2;
+  if (reports.some(({ at }) => at < promptSince)) changed(historyView);
+}
