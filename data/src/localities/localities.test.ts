@@ -13,12 +13,12 @@ function read(rows: string[], warn = vi.fn()) {
 
 test('a rider can search for each place in the table and each station', () => {
   expect(read([ABIDS])).toMatchObject([
-    { name: 'Abids', aliases: ['Abid Road', 'GPO'], te: 'అబిడ్స్' },
     {
       name: 'Hyderabad Railway Station',
       aliases: expect.arrayContaining(['Nampally Railway Station']),
       hi: 'हैदराबाद रेलवे स्टेशन',
     },
+    { name: 'Abids', aliases: ['Abid Road', 'GPO'], te: 'అబిడ్స్' },
   ]);
 });
 

@@ -40,7 +40,10 @@ function stationAsLocality({ names, aliases, lat, lon }: Station): Locality {
   };
 }
 
-/** The places that a rider can search for: the table's, then the stations. */
+/**
+ * The table's places and the stations. The nearest to the railway come first,
+ * which is how search orders two that match equally well.
+ */
 export function readLocalities(
   tables: Folder,
   stations: readonly Station[],
@@ -55,24 +58,19 @@ export function readLocalities(
     const row = rows.get(name.toLowerCase());
     if (row) throw new DataError(row.at, `${name} is already in stops.txt`);
   }
-  for (const row of rows.values()) {
-    const km = Math.min(...stations.map((to) => haversineKm(row, to)));
+
+  const places = [...rows.values(), ...railwayStations].map(
+    ({ name, kind, aliases, hi, te, lat, lon }) => ({
+      locality: { name, kind, aliases, hi, te, lat, lon },
+      km: Math.min(...stations.map((to) => haversineKm({ lat, lon }, to))),
+    }),
+  );
+  for (const { locality, km } of places) {
     if (km > MAX_KM_FROM_A_STATION) {
       warn(
-        `localities.csv puts ${row.name} ${km.toFixed()} km from a station.`,
+        `localities.csv puts ${locality.name} ${km.toFixed()} km from a station.`,
       );
     }
   }
-
-  return [...rows.values(), ...railwayStations].map(
-    ({ name, kind, aliases, hi, te, lat, lon }) => ({
-      name,
-      kind,
-      aliases,
-      hi,
-      te,
-      lat,
-      lon,
-    }),
-  );
+  return places.sort((a, b) => a.km - b.km).map(({ locality }) => locality);
 }

@@ -1,2 +1,3 @@
 export * from './matcher';
+export { soundsIn } from './sound';
 export * from './station-matcher';

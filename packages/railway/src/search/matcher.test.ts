@@ -43,6 +43,13 @@ test('words may be left out or come in another order', () => {
   expect(match('university osmania')).toEqual(['Osmania University']);
 });
 
+test('a name is picked out of an address, but a slip is the likelier reading', () => {
+  const match = among('Lingampally', 'Bagh Lingampally');
+
+  expect(match('flat 4, lingampally main road')).toEqual(['Lingampally']);
+  expect(match('bsgh lingampally')).toEqual(['Bagh Lingampally']);
+});
+
 test.each([
   ['कूकटपल्ली', 'Kukatpally'],
   ['కూకట్‌పల్లి', 'Kukatpally'],

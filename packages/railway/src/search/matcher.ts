@@ -1,5 +1,6 @@
+import { COST, lowest } from './costs';
 import { createNameIndex } from './name-index';
-import { findAnyReading } from './readings';
+import { bestReading } from './readings';
 import { wordsOf } from './words';
 
 /** What an item can be found by. */
@@ -23,9 +24,6 @@ const MAX_QUERY_LENGTH = 80;
 const MAX_QUERY_WORDS = 8;
 const ITEMS_PER_TURN = 25;
 
-/** Less than a slip, so that guesses show only where nothing matches well. */
-const COST_SPREAD = 8;
-
 /** Costs nothing until it is first searched or prepared. */
 export function createMatcher<Item>(
   items: readonly Item[],
@@ -42,7 +40,9 @@ export function createMatcher<Item>(
     for (const item of items.slice(indexed, count)) {
       const { names, code = '', weight = 0 } = describe(item);
       const entry = { item, weight, order: indexed++ };
-      for (const name of [...names, code.toLowerCase()]) index.add(entry, name);
+      for (const name of new Set([...names, code.toLowerCase()])) {
+        index.add(entry, name);
+      }
     }
   }
 
@@ -58,10 +58,11 @@ export function createMatcher<Item>(
     if (words.length === 0) return [];
     indexUpTo(items.length);
 
-    const costs = findAnyReading(index, words.slice(0, MAX_QUERY_WORDS));
-    const best = Math.min(...costs.values());
+    const costs = bestReading(index, words.slice(0, MAX_QUERY_WORDS));
+    // Guesses show only where nothing matches much better.
+    const limit = lowest(costs) + COST.guess;
     return [...costs]
-      .filter(([, cost]) => cost < best + COST_SPREAD)
+      .filter(([, cost]) => cost < limit)
       .sort(
         ([a, costOfA], [b, costOfB]) =>
           costOfA - costOfB || b.weight - a.weight || a.order - b.order,

@@ -1,49 +1,44 @@
-import { offer, type Costs, type NameIndex } from './name-index';
-import { wordsOf } from './words';
+import { COST, lowest, type Costs } from './costs';
+import type { NameIndex } from './name-index';
 
-const COST = { anyOrder: 1, extraWords: 3 };
-
-/** What people add to a place's name without meaning another place. */
-const EXTRA_WORDS = new Set(
-  wordsOf(`near hyderabad hyd secunderabad telangana mmts railway rly metro
-    station stn junction jn bus stop stand depot main x cross road roads rd
-    crossroad crossroads xroad xroads circle colony village
-    हैदराबाद रेलवे मेट्रो स्टेशन जंक्शन बस स्टॉप स्टैंड रोड चौराहा कॉलोनी गाँव
-    హైదరాబాద్ రైల్వే మెట్రో స్టేషన్ జంక్షన్ బస్ స్టాప్ స్టాండ్ రోడ్ చౌరస్తా కాలనీ గ్రామం`),
-);
-
-/** The items that match every word, each as well as its worst word does. */
-function findEachWord<Item>(
+type Reading = <Item>(
   index: NameIndex<Item>,
   words: readonly string[],
-): [Item, number][] {
-  const [first = [], ...others] = words.map((word) => index.find([word]));
-  return Array.from(first, ([item, cost]): [Item, number] => [
-    item,
-    Math.max(cost, ...others.map((other) => other.get(item) ?? Infinity)),
-  ]).filter(([, cost]) => cost < Infinity);
-}
+) => Costs<Item>;
 
-/**
- * Reads the words as one name, as words of a name in any order ("kphb metro"),
- * and as a name with extras ("begumpet railway station").
- */
-export function findAnyReading<Item>(
-  index: NameIndex<Item>,
-  words: readonly string[],
-): Costs<Item> {
-  const costs = index.find(words);
-  if (words.length < 2) return costs;
+/** "kphb metro": each word is in the name, which matches as its worst does. */
+const asWordsOfAName: Reading = (index, words) =>
+  words
+    .map((word) => index.find([word]))
+    .reduce((shared, next) => {
+      for (const [item, cost] of shared) {
+        const nextCost = next.get(item);
+        if (nextCost === undefined) shared.delete(item);
+        else shared.set(item, Math.max(cost, nextCost));
+      }
+      return shared;
+    });
 
-  for (const [item, cost] of findEachWord(index, words)) {
-    offer(costs, item, cost + COST.anyOrder);
-  }
-  const name = words.filter((word) => !EXTRA_WORDS.has(word));
-  if (name.length < words.length) {
-    const meant = name.length > 0 ? name : words.slice(0, 1);
-    for (const [item, cost] of findAnyReading(index, meant)) {
-      offer(costs, item, cost + COST.extraWords);
+/** "near banjara hills road no 12": the first whole name among the words. */
+const asAnAddress: Reading = (index, words) => {
+  for (let start = 0; start < words.length; start++) {
+    for (let end = words.length; end > start; end--) {
+      const costs = index.findWhole(words.slice(start, end));
+      if (costs.size === 0) continue;
+      for (const [item, cost] of costs) costs.set(item, cost + COST.extraWords);
+      return costs;
     }
   }
-  return costs;
-}
+  return new Map();
+};
+
+/** Reads the words as one name, and in other ways while that is only a guess. */
+export const bestReading: Reading = (index, words) => {
+  let best = index.find(words);
+  for (const reading of words.length > 1 ? [asWordsOfAName, asAnAddress] : []) {
+    if (lowest(best) < COST.guess) break;
+    const costs = reading(index, words);
+    if (lowest(costs) < lowest(best)) best = costs;
+  }
+  return best;
+};

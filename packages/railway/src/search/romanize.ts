@@ -15,14 +15,14 @@ const TELUGU_SPLIT_AI = /\u0c46\u0c56/g;
 const DEVANAGARI = /[\u0900-\u097f]/g;
 const NUKTA = /\u093c/g;
 const BARE_CONSONANT = /[क-ह](?![\u093e-\u094d])/g;
-const NASAL_BEFORE_LIPS = /\u0902(?=[प-म])/g;
+const NASAL_SAID_AS_M = /\u0902(?=[न-म])/g;
 const FINAL_NASAL = /\u0902$/;
 
 const spellOut = (word: string): string =>
   word
     .replace(NUKTA, '')
     .replace(BARE_CONSONANT, '$&A')
-    .replace(NASAL_BEFORE_LIPS, 'm')
+    .replace(NASAL_SAID_AS_M, 'm')
     .replace(DEVANAGARI, (letter) => LATIN.get(letter) ?? '');
 
 const asDevanagari = (word: string): string =>

@@ -1,6 +1,8 @@
 import { romanize } from './romanize';
+import { wordsOf } from './words';
 
 const SPELLINGS: readonly (readonly [RegExp, string])[] = [
+  [/ation/g, 'eshan'],
   [/tion/g, 'shan'],
   [/igh/g, 'ai'],
   [/d?ge$/, 'j'],
@@ -12,9 +14,9 @@ const SPELLINGS: readonly (readonly [RegExp, string])[] = [
   [/([bcdgjkst])h+/g, '$1'],
   [/[ao]w(?![aeiou])|ou/g, 'au'],
   [/w/g, 'v'],
-  [/ee|y/g, 'i'],
+  [/(ee|[iy])+/g, 'i'],
   [/oo/g, 'u'],
-  [/([a-z])\1+/g, '$1'],
+  [/([a-z])\1/g, '$1'],
 ];
 
 /** One spelling for all the ways of writing a word: pally, palli, పల్లి. */
@@ -23,6 +25,11 @@ export function soundOf(word: string): string {
     (sound, [spelling, plain]) => sound.replace(spelling, plain),
     romanize(word),
   );
+}
+
+/** The sound of each word in a text. */
+export function soundsIn(text: string): string[] {
+  return wordsOf(text).map(soundOf);
 }
 
 /** A sound without its vowels, on which the three scripts agree least. */
