@@ -3,8 +3,9 @@ import { reasonOf } from '@jodi/server';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { simulateCommuterTrains } from './commuter';
 import type { Simulation, Simulator } from './simulator';
+import { simulateTerminals } from './terminal';
 
-const SIMULATORS: Simulator[] = [simulateCommuterTrains];
+const SIMULATORS: Simulator[] = [simulateCommuterTrains, simulateTerminals];
 
 const STEP_EVERY = 5 * SECOND;
 

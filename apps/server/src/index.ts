@@ -6,5 +6,6 @@ export {
 } from './core/ops/operator-client';
 export { readTime } from './core/ops/typed-time';
 export { loadEnvFile, setting } from './core/settings';
+export { Refusal } from './core/refusal';
 export { createKey } from './features/keys';
 export { startServer, type RunningServer } from './server';

@@ -1,7 +1,9 @@
 import type { Feature } from './core';
+import { articles } from './features/articles';
 import { commuter } from './features/commuter';
 import { keys } from './features/keys';
 import { realtimeFeed } from './features/realtime-feed';
+import { terminal } from './features/terminal';
 
 /** Everything that the server and `ops` are made of. */
 export const features: readonly Feature[] = [
@@ -9,4 +11,6 @@ export const features: readonly Feature[] = [
   keys,
   commuter,
   realtimeFeed,
+  terminal,
+  articles,
 ];

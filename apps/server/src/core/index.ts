@@ -8,6 +8,7 @@ export {
   type Role,
 } from './http/operator-route';
 export { publicRoute } from './http/public-route';
+export { lineSchema, translatedSchema } from './http/text-fields';
 export { eachRow, Refusal } from './refusal';
 export type { Ops } from './ops/ops';
 export { formatTable } from './ops/table';

@@ -5,7 +5,9 @@ import type { TerminalMovement } from '../wire';
 export const BOARD_AHEAD = DAY;
 
 const BOARD_BEHIND = 30 * MINUTE;
-const AWAITED_FOR = 3 * HOUR;
+
+/** How long a reported train that never came stays on the board. */
+export const AWAITED_FOR = 3 * HOUR;
 
 // Station staff need a moment to report a train that has just come in.
 const OVERDUE_AFTER = 5 * MINUTE;

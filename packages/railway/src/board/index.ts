@@ -1,1 +1,3 @@
 export * from './board-window';
+export * from './call-times';
+export * from './standing';

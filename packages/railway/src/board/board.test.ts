@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { india, iso } from '../test';
 import type { TerminalMovement } from '../wire';
-import { isOnBoard, isOverdue, movementTime } from '.';
+import { isOnBoard, isOverdue, minutesLate, movementTime, standingOf } from '.';
 
 const dueAtSix = (overrides: Partial<TerminalMovement> = {}) =>
   ({
@@ -71,4 +71,27 @@ describe('"No recent report"', () => {
       expect(isOverdue({ ...late, status }, india('19:00'))).toBe(false);
     },
   );
+});
+
+describe("a row's standing", () => {
+  it.each([
+    [{}, 'scheduled'],
+    [{ status: 'CANCELLED' }, 'cancelled'],
+    [{ expected: iso('18:00:59') }, 'onTime'],
+    [{ expected: iso('17:58') }, 'early'],
+    [{ expected: iso('18:01'), status: 'LATE' }, 'late'],
+    [{ expected: iso('17:40') }, 'overdue'],
+    [{ expected: iso('17:40'), status: 'ARRIVED' }, 'arrived'],
+  ] as const)('with %j is %s', (overrides, standing) => {
+    expect(standingOf(dueAtSix(overrides), india('17:50'))).toBe(standing);
+  });
+
+  it('counts a delay across midnight', () => {
+    const times = {
+      scheduled: iso('23:55'),
+      expected: iso('2027-01-14 00:08'),
+    };
+
+    expect(minutesLate(dueAtSix(times))).toBe(13);
+  });
 });
