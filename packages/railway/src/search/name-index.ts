@@ -1,5 +1,5 @@
 import SearchableMap from 'minisearch/SearchableMap';
-import { COST, type Costs } from './costs';
+import { COST, lowest, type Costs } from './costs';
 import { spellInitials } from './initials';
 import { correctionsOf } from './slips';
 import { consonantsOf, soundOf, soundsIn } from './sound';
@@ -86,11 +86,16 @@ export function createNameIndex<Item>(): NameIndex<Item> {
 
     find(words) {
       const costs: Costs<Item> = new Map();
-      for (const { tree, key, cost } of keysFor(words)) {
+      const keys = keysFor(words);
+      for (const { tree, key, cost } of keys) {
         offer(costs, tree.get(key), cost);
         for (const parts of tree.atPrefix(key).values()) {
           offer(costs, parts, cost, { isCutShort: true });
         }
+      }
+      if (lowest(costs) < COST.guess) return costs;
+
+      for (const { tree, key, cost } of keys) {
         if (tree === consonants) continue;
         for (const meant of correctionsOf(key, tree)) {
           offer(costs, tree.get(meant.key), cost + meant.slips * COST.slip);
