@@ -2,6 +2,7 @@ import type { Feature } from './core';
 import { articles } from './features/articles';
 import { commuter } from './features/commuter';
 import { keys } from './features/keys';
+import { prediction } from './features/prediction';
 import { realtimeFeed } from './features/realtime-feed';
 import { terminal } from './features/terminal';
 
@@ -10,6 +11,7 @@ export const features: readonly Feature[] = [
   // In the order of `ops --help`.
   keys,
   commuter,
+  prediction,
   realtimeFeed,
   terminal,
   articles,

@@ -1,5 +1,6 @@
 import { dateAt, DAY, HOUR } from '@jodi/railway/time';
 import { eachRow, Refusal, type ChangeContext } from '../../../core';
+import { historyView, learnFrom } from '../../prediction';
 import { placeReport, type Report } from '../domain/report';
 import { planFinder } from './disruption-store';
 import { markHeard, positionsView } from './position-store';
@@ -43,6 +44,7 @@ export async function recordReports(
     )
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  learnFrom(context, placed);
 }
 
 /**
@@ -94,5 +96,6 @@ export async function retractReport(
     .where((where) => where.and(run))
     .execute();
   changed(positionsView);
+  changed(historyView);
   return { ...call, ...run, at: found.at.getTime() };
 }

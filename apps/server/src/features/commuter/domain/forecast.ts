@@ -1,22 +1,14 @@
 import { mapCalls, type Call, type Run } from '@jodi/railway/runs';
 import type { Instant } from '@jodi/railway/time';
+import type { Predictor } from '../../prediction';
 
 /** A train leaving one of its calls, as reported or as expected. */
-export interface Departure {
+interface Departure {
   run: Run;
   callIndex: number;
   /** In milliseconds; negative when early. */
   delay: number;
 }
-
-/**
- * How late a train will reach a later call, in milliseconds. Where it gives
- * nothing, the delay at the call before is carried forward.
- */
-export type Predictor = (
-  from: Departure,
-  callIndex: number,
-) => number | undefined;
 
 /** A late train keeps its delay through a halt. An early one waits. */
 export function departureAfter(arrival: Instant, call: Call): Instant {
@@ -26,6 +18,7 @@ export function departureAfter(arrival: Instant, call: Call): Instant {
 /**
  * A run's calls with their expected times, which never run backwards.
  *
+ * @param predict Where it gives nothing, the delay is carried forward.
  * @param slide Puts off an arrival that is overdue. Later calls follow it.
  */
 export function forecast(
@@ -33,6 +26,7 @@ export function forecast(
   predict?: Predictor,
   slide = (arrival: Instant): Instant => arrival,
 ): Run['calls'] {
+  const start = from.run.calls[from.callIndex] ?? from.run.calls[0];
   let { delay } = from;
   let departure = -Infinity;
   let slip = 0;
@@ -44,7 +38,12 @@ export function forecast(
       return { ...call, departure };
     }
 
-    const predicted = predict?.(from, index);
+    const predicted = predict?.({
+      fromId: start.stationId,
+      toId: call.stationId,
+      delay: from.delay,
+      allowed: call.scheduledArrival - start.scheduledDeparture,
+    });
     const expected =
       call.scheduledArrival +
       (predicted === undefined ? delay : predicted + slip);

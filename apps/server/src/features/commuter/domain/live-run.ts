@@ -7,7 +7,8 @@ import {
 } from '@jodi/railway/runs';
 import { HOUR, MINUTE, minutesBetween, type Instant } from '@jodi/railway/time';
 import type { LiveCommuterTrain } from '@jodi/railway/wire';
-import { departureAfter, forecast, type Predictor } from './forecast';
+import type { Predictor } from '../../prediction';
+import { departureAfter, forecast } from './forecast';
 import { callIndexOf, scheduledEndOf, type Plan } from './plan';
 import type { ReportEvent } from './report';
 

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { publicRoute, Refusal } from '../../../core';
+import { historyView } from '../../prediction';
 import { disruptionsView } from '../data/disruption-store';
 import { liveRuns } from '../data/live-runs';
 import { positionsView } from '../data/position-store';
@@ -10,7 +11,7 @@ export const feedRoute = publicRoute({
   query: v.object({
     routeId: v.optional(v.pipe(v.string(), v.toUpperCase()), ''),
   }),
-  views: [positionsView, disruptionsView],
+  views: [positionsView, disruptionsView, historyView],
   isLive: true,
   maxAgeSeconds: 5,
   answer({ routeId }, context) {

@@ -39,6 +39,12 @@ function weightOf(passage: Passage, stretch: Stretch, now: Instant): number {
   return Math.exp(-unlikeness) * (isJustAhead ? JUST_AHEAD.weight : 1);
 }
 
+/** What a late train made up does not show that a punctual one will be early. */
+function lossLike({ delay, lost }: Passage, stretch: Stretch): number {
+  const earliest = Math.min(0, delay + lost, stretch.delay);
+  return Math.max(lost, earliest - stretch.delay);
+}
+
 /**
  * How late a train will be at the end of a stretch, going by what earlier
  * trains lost or made up on it. Gives nothing where history is too thin.
@@ -60,7 +66,7 @@ export function predictDelay(
 
   const lost = outcomeOf(
     passages.map((passage) => ({
-      value: passage.lost,
+      value: lossLike(passage, stretch),
       weight: weightOf(passage, stretch, now),
     })),
   );
