@@ -1,3 +1,4 @@
+import { LIMITS } from './core/limits';
 import { reasonOf } from './core/log';
 import { loadEnvFile, setting } from './core/settings';
 import { startServer } from './server';
@@ -20,6 +21,7 @@ try {
   );
 
   await stopped;
+  setTimeout(() => process.exit(), LIMITS.drainFor).unref();
   await server.close();
 } catch (error) {
   console.error(reasonOf(error));

@@ -10,6 +10,8 @@ export const LIMITS = {
   /** A database that is silent for this long counts as unreachable. */
   databaseTimeout: 5 * SECOND,
   pruneEvery: HOUR,
+  /** How long a stopping server waits for slow callers and the database. */
+  drainFor: 10 * SECOND,
 };
 
 export type Limits = typeof LIMITS;

@@ -4,7 +4,15 @@ import { iso, WEDNESDAY } from '@jodi/railway/test';
 import { liveCommuterTrainSchema } from '@jodi/railway/wire';
 import * as v from 'valibot';
 import { afterAll, onTestFinished } from 'vitest';
+import { createOwnDatabase } from './own-database';
 import { startTestServer, type TestServer } from './test-server';
+
+/** The address of an empty database that is dropped when the test ends. */
+export async function aDatabase() {
+  const { url, drop } = await createOwnDatabase();
+  onTestFinished(drop);
+  return url;
+}
 
 /** A test server that is closed when the test ends. */
 export const aServer: typeof startTestServer = async (options) => {

@@ -37,6 +37,8 @@ export function openDatabase(
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: timeouts.connect,
+    // A process that is cut off must not keep its locks from the others.
+    idle_in_transaction_session_timeout: timeouts.hold,
     types,
     max: 5,
     idleTimeoutMillis: 30_000,

@@ -16,3 +16,6 @@ export const stationIdSchema = v.pipe(
 
 /** An ISO time with its zone, read as an instant. */
 export const instantSchema = v.pipe(isoInstantSchema, v.transform(Date.parse));
+
+/** The body of every answer but 2xx. */
+export const refusalSchema = v.object({ message: v.string() });

@@ -53,6 +53,12 @@ export function createListener({
       .send({ message: refusal?.message ?? 'The server failed. See its log.' });
   });
 
+  // Closing would otherwise wait for each busy connection to idle out.
+  app.addHook('preClose', (done) => {
+    app.server.keepAliveTimeout = 1;
+    done();
+  });
+
   return app;
 }
 

@@ -3,6 +3,8 @@ import { toJsonSchema, type JsonSchema } from '@valibot/to-json-schema';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import * as v from 'valibot';
 import manifest from '../../../package.json' with { type: 'json' };
+import { refusalSchema } from './fields';
+import { healthSchema } from './health';
 import type { OperatorRoute } from './operator-route';
 
 declare module 'fastify' {
@@ -10,8 +12,6 @@ declare module 'fastify' {
     route?: OperatorRoute;
   }
 }
-
-const refusalSchema = v.object({ message: v.string() });
 
 // A check written as code has no JSON Schema form, and is left out.
 function convert(schema: v.GenericSchema): JsonSchema {
@@ -46,6 +46,16 @@ function describeRoute(route: OperatorRoute): FastifySchema {
   };
 }
 
+function describeHealth(): FastifySchema {
+  return {
+    summary: 'Say whether this process can serve',
+    response: {
+      200: { description: 'It can.', ...convert(healthSchema) },
+      503: { description: 'It cannot.', ...convert(healthSchema) },
+    },
+  };
+}
+
 /** Describes the routes added from now on, and gives the route that says so. */
 export async function describeApi(
   app: FastifyInstance,
@@ -57,9 +67,9 @@ export async function describeApi(
         securitySchemes: { key: { type: 'http', scheme: 'bearer' } },
       },
     },
-    transform: ({ url, schema, route: { config } }) => ({
+    transform: ({ url, route: { config } }) => ({
       url,
-      schema: config?.route ? describeRoute(config.route) : schema,
+      schema: config?.route ? describeRoute(config.route) : describeHealth(),
     }),
   });
 
@@ -68,6 +78,7 @@ export async function describeApi(
     path: '/openapi.json',
     summary: 'This description',
     role: 'read-only',
+    response: v.looseObject({ openapi: v.string() }),
     handle: () => app.swagger(),
   };
 }

@@ -1,10 +1,11 @@
 import formBody from '@fastify/formbody';
 import rateLimit from '@fastify/rate-limit';
-import { formatIso, MINUTE } from '@jodi/railway/time';
+import { MINUTE } from '@jodi/railway/time';
 import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
 import { liveDataUnavailable } from '../database/failures';
 import { Refusal } from '../refusal';
 import { admit } from './admit';
+import { healthOf } from './health';
 import { createListener, type ListenerOptions } from './listener';
 import { describeApi } from './open-api';
 import type { Gatekeeper, Key, OperatorRoute } from './operator-route';
@@ -19,6 +20,12 @@ declare module 'fastify' {
 
 interface Options extends ListenerOptions {
   gatekeeper: Gatekeeper;
+}
+
+// curl sends a body as a form unless it is told otherwise.
+function requireJson({ mediaType }: FastifyRequest): void {
+  if (mediaType === 'application/json') return;
+  throw new Refusal('Send a body with Content-Type: application/json', 415);
 }
 
 function toFastifyRoute(route: OperatorRoute, options: Options): RouteOptions {
@@ -42,6 +49,7 @@ function toFastifyRoute(route: OperatorRoute, options: Options): RouteOptions {
     onRequest: route.secretIn ? [] : checkKey,
     async preValidation(request) {
       if (route.secretIn) await checkKey(request);
+      else if (body) requireJson(request);
       request.sentBody = request.body;
     },
     async handler(request, reply) {
@@ -88,13 +96,8 @@ export async function createOperatorListener(
   const descriptionRoute = await describeApi(app);
 
   app.get('/health', { config: { rateLimit: false } }, (_request, reply) => {
-    const isHealthy = store.isConnected() && store.isFresh();
-    return reply.code(isHealthy ? 200 : 503).send({
-      status: isHealthy ? 'ok' : 'unavailable',
-      database: store.isConnected() ? 'connected' : 'unreachable',
-      liveData: store.isFresh() ? 'fresh' : 'stale',
-      now: formatIso(store.context.clock()),
-    });
+    const health = healthOf(store);
+    return reply.code(health.status === 'ok' ? 200 : 503).send(health);
   });
 
   for (const route of [...routes, descriptionRoute]) {

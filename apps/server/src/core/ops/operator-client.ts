@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { refusalSchema } from '../http/fields';
 import type { Method } from '../http/operator-route';
 import { reasonOf } from '../log';
 import { Refusal } from '../refusal';
@@ -15,8 +16,6 @@ export type OperatorClient = (
 ) => Promise<unknown>;
 
 const TIMEOUT = 15_000;
-
-const refusalSchema = v.object({ message: v.string() });
 
 /** Sends one request with a key, and gives the answer whatever its status. */
 export async function sendAsOperator(

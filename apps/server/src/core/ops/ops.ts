@@ -5,7 +5,7 @@ import type { Database } from '../database/database';
 import { migrate } from '../database/migrate';
 import { withDatabase } from '../database/with-database';
 import type { Feature } from '../feature';
-import { instantSchema } from '../http/fields';
+import { healthSchema } from '../http/health';
 import type { OperatorClient } from './operator-client';
 
 /** What a command works with. An error that it throws becomes one line. */
@@ -23,8 +23,6 @@ export interface Ops {
 interface Surroundings extends Pick<Ops, 'call' | 'print'> {
   databaseUrl: () => string;
 }
-
-const healthSchema = v.object({ now: instantSchema });
 
 const HELP = `
 Examples:
@@ -49,7 +47,8 @@ export function createOps(
   const ops: Ops = {
     call,
     print,
-    now: async () => v.parse(healthSchema, await call('GET', '/health')).now,
+    now: async () =>
+      Date.parse(v.parse(healthSchema, await call('GET', '/health')).now),
     withDatabase: (work) =>
       withDatabase(databaseUrl(), async (db) => {
         await migrate(db, features);

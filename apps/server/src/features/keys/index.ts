@@ -2,6 +2,7 @@ import type { Feature, Gatekeeper } from '../../core';
 import { pruneChanges, recordChange } from './data/change-store';
 import { findKey } from './data/key-store';
 import { migrations } from './data/tables';
+import { addChangesCommand, changesRoute } from './presentation/change-log';
 import { addKeyCommands } from './presentation/key-commands';
 
 export { createKey } from './data/key-store';
@@ -14,6 +15,10 @@ export const gatekeeper: Gatekeeper = {
 /** Who may call the operator API, and what each of them has changed. */
 export const keys: Feature = {
   migrations,
+  operatorRoutes: [changesRoute],
   prune: pruneChanges,
-  commands: addKeyCommands,
+  commands(program, ops) {
+    addKeyCommands(program, ops);
+    addChangesCommand(program, ops);
+  },
 };

@@ -1,5 +1,14 @@
 import { DAY } from '@jodi/railway/time';
-import type { Context, Gatekeeper } from '../../../core';
+import { sql } from 'kysely';
+import type { Context, Database, Gatekeeper } from '../../../core';
+
+interface ListedChange {
+  at: Date;
+  key: string;
+  method: string;
+  path: string;
+  body: unknown;
+}
 
 const KEPT_FOR = 365 * DAY;
 
@@ -18,6 +27,23 @@ export const recordChange: Gatekeeper['record'] = async (
     })
     .execute();
 };
+
+/** The latest changes first, of every key or of those with one name. */
+export function listChanges(
+  db: Database,
+  { limit, key }: { limit: number; key?: string },
+): Promise<ListedChange[]> {
+  return db
+    .selectFrom('changes')
+    .innerJoin('keys', 'keys.id', 'keyId')
+    .select(['at', 'name as key', 'method', 'path', 'body'])
+    .$if(key !== undefined, (query) =>
+      query.where(sql<boolean>`lower(name) = lower(${key})`),
+    )
+    .orderBy('changes.id', 'desc')
+    .limit(limit)
+    .execute();
+}
 
 export async function pruneChanges({ db, clock }: Context): Promise<void> {
   await db
