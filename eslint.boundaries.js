@@ -6,6 +6,7 @@ const FEATURES = {
   [MOBILE]: [
     'preferences',
     'stations',
+    'station-picker',
     'trains',
     'journeys',
     'fares',
@@ -21,6 +22,7 @@ const FEATURES = {
     'timetable',
     'settings',
     'home',
+    'shell',
   ],
   [SERVER]: [
     'keys',

@@ -16,3 +16,8 @@ export function freshnessAt(now: Instant, ...stamps: Instant[]): Freshness {
   if (isFromTheFuture || age > SHOWN_FOR) return 'expired';
   return age > LIVE_FOR ? 'outdated' : 'live';
 }
+
+/** The moments at which the freshness of a timestamp changes. */
+export function freshnessTurns(stamp: Instant): Instant[] {
+  return [stamp - CLOCK_SLACK, stamp + LIVE_FOR + 1, stamp + SHOWN_FOR + 1];
+}

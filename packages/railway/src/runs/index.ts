@@ -1,3 +1,4 @@
+export * from './boarding';
 export * from './freshness';
 export * from './live-runs';
 export * from './ride';

@@ -1,5 +1,5 @@
 import type { StationId } from '../network';
-import type { Instant, ServiceDate } from '../time';
+import type { Instant, ServiceDate, TimeWindow } from '../time';
 
 /** A train's stop at one station on one day. */
 export interface Call {
@@ -41,6 +41,19 @@ export interface Run extends RunId {
   routeId: string;
   calls: readonly [Call, ...Call[]];
   status: RunStatus;
+}
+
+/** Gives the runs that can be under way in a window. */
+export type RunsDuring = (window: TimeWindow) => readonly Run[];
+
+/** Whether a run's times rest on a fresh report. */
+export function isLive({ status }: Run): boolean {
+  return status.kind === 'running' && !status.isOutdated;
+}
+
+/** Whether a run's times rest on word that is over five minutes old. */
+export function isOutdated({ status }: Run): boolean {
+  return 'isOutdated' in status && status.isOutdated;
 }
 
 export function runKey({ trainNo, serviceDate }: RunId): string {

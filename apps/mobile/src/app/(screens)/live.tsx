@@ -1,0 +1,1 @@
+export { LiveStatusScreen as default } from '@/features/live-status/presentation/live-status-screen';

@@ -1,0 +1,1 @@
+export { TrainScreen as default } from '@/features/trains/presentation/train-screen/train-screen';

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { scriptOf, textStyle } from '../theme/text-style';
+import { radius, space, TOUCH_SIZE } from '../theme/tokens';
+import { themedStyles, useColors } from '../theme/use-colors';
+import { Row } from './layout';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function TextField({
+  label,
+  leading,
+  trailing,
+  ...props
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  // Not the line height, which pushes an iOS input's text off centre.
+  const { fontFamily, fontSize } = textStyle(
+    scriptOf(props.value || label),
+    'body',
+  );
+
+  return (
+    <Row gap="none" style={[styles.field, isFocused && styles.focused]}>
+      {leading}
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.accent}
+        {...props}
+        style={[styles.input, { fontFamily, fontSize }]}
+        onFocus={(event) => {
+          setIsFocused(true);
+          props.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          props.onBlur?.(event);
+        }}
+      />
+      {trailing}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  field: {
+    borderWidth: 2,
+    borderRadius: radius.control,
+    borderColor: colors.hairline,
+    backgroundColor: colors.background,
+  },
+  focused: { borderColor: colors.accent },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: space.m,
+    color: colors.text,
+    // The field's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

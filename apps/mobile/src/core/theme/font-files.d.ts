@@ -1,0 +1,4 @@
+declare module '*.woff2' {
+  const assetId: number;
+  export default assetId;
+}

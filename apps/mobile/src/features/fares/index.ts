@@ -1,0 +1,1 @@
+export { FareStrip } from './presentation/fare-strip';

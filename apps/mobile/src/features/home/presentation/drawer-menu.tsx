@@ -1,0 +1,79 @@
+import { router, usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/core/components/icon';
+import { Tappable } from '@/core/components/tappable';
+import { Text } from '@/core/components/text';
+import { useLocale } from '@/core/i18n/locale';
+import { radius, space } from '@/core/theme/tokens';
+import { themedStyles } from '@/core/theme/use-colors';
+import {
+  HOME,
+  PLAN_AND_LEARN,
+  RIGHT_NOW,
+  THE_APP,
+  type Destination,
+} from './destinations';
+
+interface Props {
+  onClose: () => void;
+}
+
+export function DrawerMenu({ onClose }: Props): ReactNode {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const pathname = usePathname();
+  const { top, bottom, left } = useSafeAreaInsets();
+
+  // Each section stands directly on Home, so Back always leads there.
+  function open({ href }: Destination): void {
+    onClose();
+    if (href === pathname) return;
+    router.dismissTo(HOME.href);
+    if (href !== HOME.href) router.push(href);
+  }
+
+  return (
+    <ScrollView
+      role="navigation"
+      contentContainerStyle={{
+        paddingTop: top,
+        paddingBottom: bottom + space.l,
+        paddingLeft: left,
+      }}
+    >
+      <Text bold size="title" style={styles.name}>
+        {t('common.appName')}
+      </Text>
+      {[HOME, ...RIGHT_NOW, ...PLAN_AND_LEARN, ...THE_APP].map(
+        (destination) => {
+          const isOpen = destination.href === pathname;
+          return (
+            <Tappable
+              key={destination.name}
+              style={[styles.item, isOpen && styles.open]}
+              onPress={() => open(destination)}
+            >
+              <Icon icon={destination.icon} color={destination.color} />
+              <Text bold={isOpen}>{t(`screens.${destination.name}`)}</Text>
+            </Tappable>
+          );
+        },
+      )}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  name: { paddingHorizontal: space.xl, paddingVertical: space.l },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.l,
+    marginHorizontal: space.m,
+    padding: space.m,
+    borderRadius: radius.control,
+  },
+  open: { backgroundColor: colors.brandTint },
+}));

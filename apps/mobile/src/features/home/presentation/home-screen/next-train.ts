@@ -1,0 +1,84 @@
+import { changesOf } from '@jodi/railway/journeys';
+import {
+  boardingTime,
+  isAtPlatform,
+  isOutdated,
+  isRideCancelled,
+  type Ride,
+} from '@jodi/railway/runs';
+import { formatClock, HOUR } from '@jodi/railway/time';
+import type { Locale } from '@/core/i18n/locale';
+import { line } from '@/core/i18n/phrases';
+import type { Status } from '@/core/i18n/status-phrases';
+import {
+  formatCountdown,
+  formatMoment,
+  formatOtherDay,
+} from '@/core/i18n/time-phrases';
+import { nextJourneys, type Outlook } from '@/features/journeys';
+import { stationName } from '@/features/stations';
+import { liveStatus, runStatus, type Trains } from '@/features/trains';
+
+/** What a saved route's card says. */
+interface NextTrain {
+  time: string;
+  /** A countdown, or the day. An outdated train has neither. */
+  when?: string;
+  status: Status;
+  detail: string;
+  /** The trains before it that will not run. */
+  cancellations?: string;
+  following?: string;
+}
+
+const LONGEST_COUNTDOWN_OVERNIGHT = 3 * HOUR;
+
+export function describeNextTrain(
+  locale: Locale,
+  outlook: Outlook,
+  trains: Trains,
+): NextTrain | undefined {
+  const { t } = locale;
+  const { now } = trains;
+  const [next, following] = nextJourneys(outlook, now);
+  if (!next) return undefined;
+
+  const [ride] = next.rides;
+  const time = boardingTime(ride);
+  const day =
+    time - now > LONGEST_COUNTDOWN_OVERNIGHT
+      ? formatOtherDay(t, time, now)
+      : undefined;
+  const momentOf = (other: Ride): string =>
+    formatMoment(t, boardingTime(other), now);
+  const cancelled = outlook.later.filter(
+    (other) => isRideCancelled(other) && boardingTime(other) <= time,
+  );
+
+  return {
+    time: formatClock(time),
+    when: isOutdated(ride.run)
+      ? undefined
+      : (day ?? formatCountdown(t, time, now)),
+    status: liveStatus(t, trains, ride.run),
+    detail: line(
+      ride.run.trainNo,
+      isAtPlatform(ride) && t('trains.atPlatform'),
+      ...changesOf(next).map(({ stationId }) =>
+        t('journeys.change', { station: stationName(locale, stationId) }),
+      ),
+    ),
+    cancellations:
+      cancelled[0] &&
+      line(
+        cancelled.map(momentOf).join(', '),
+        runStatus(t, trains, cancelled[0].run, true).text,
+      ),
+    following:
+      following &&
+      line(
+        t('home.following', { time: momentOf(following.rides[0]) }),
+        liveStatus(t, trains, following.rides[0].run).text,
+      ),
+  };
+}

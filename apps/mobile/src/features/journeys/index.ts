@@ -1,0 +1,4 @@
+export { nextJourneys, outlookFor, type Outlook } from './domain/outlook';
+export { sensibleJourneys } from './domain/sensible-journeys';
+export { ChangeOverBanner } from './presentation/change-over-banner';
+export { ConnectionCard } from './presentation/connection-card';

@@ -1,0 +1,25 @@
+import * as v from 'valibot';
+import { defineStoredState } from '@/core/storage/stored-state';
+import { validRows } from '@/core/valid-rows';
+import type { SavedRoute } from '../domain/saved-route';
+
+const savedRouteSchema = v.object({
+  id: v.string(),
+  fromId: v.string(),
+  toId: v.string(),
+  label: v.string(),
+  order: v.number(),
+  createdAt: v.string(),
+});
+
+export const storedRoutes = defineStoredState<SavedRoute[]>({
+  name: 'saved-routes',
+  version: 1,
+  initial: [],
+  schema: v.pipe(
+    v.array(v.unknown()),
+    v.transform((rows) =>
+      validRows(savedRouteSchema, rows).sort((a, b) => a.order - b.order),
+    ),
+  ),
+});

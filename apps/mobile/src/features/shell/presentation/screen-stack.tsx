@@ -1,0 +1,8 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useReducedMotion } from '@/core/theme/use-reduced-motion';
+
+export function ScreenStack(): ReactNode {
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return <Stack screenOptions={{ headerShown: false, animation }} />;
+}

@@ -1,0 +1,122 @@
+import { network } from '@jodi/railway/bundled/network';
+import type { StationId } from '@jodi/railway/network';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/core/components/button';
+import { EmptyState } from '@/core/components/empty-state';
+import { Row } from '@/core/components/layout';
+import { FixedBody, useScrollProps } from '@/core/components/scroll-body';
+import { SearchField } from '@/core/components/search-field';
+import { Text } from '@/core/components/text';
+import { useLocale } from '@/core/i18n/locale';
+import { radius, space } from '@/core/theme/tokens';
+import { themedStyles, useColors } from '@/core/theme/use-colors';
+import { findStations } from '../domain/find-stations';
+import { StationOption, type Option } from './station-option';
+
+interface Props {
+  label: string;
+  value: StationId | undefined;
+  onChange: (id: StationId) => void;
+  onClose: () => void;
+}
+
+/** The open list of stations. The library only filters, so ranking is ours. */
+export function StationDropdown({
+  label,
+  value,
+  onChange,
+  onClose,
+}: Props): ReactNode {
+  const { t, local } = useLocale();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const [query, setQuery] = useState('');
+  const dropdown = useRef<IDropdownRef>(null);
+
+  useEffect(() => {
+    dropdown.current?.open();
+    void findStations.prepare();
+  }, []);
+
+  const isBrowsing = query.trim() === '';
+  const stations = isBrowsing ? network.stations : findStations(query);
+  const options = stations.map(({ id, names, isCore }, index): Option => ({
+    id,
+    name: local(names),
+    heading:
+      isBrowsing && isCore !== stations[index - 1]?.isCore
+        ? t(isCore ? 'stations.twinCities' : 'stations.outerLines')
+        : undefined,
+    isChosen: id === value,
+    choose() {
+      onClose();
+      onChange(id);
+    },
+  }));
+
+  const header = (
+    <FixedBody>
+      <Row wrap spread>
+        <Text bold role="heading" aria-level={2} size="title">
+          {label}
+        </Text>
+        <Button look="plain" label={t('common.cancel')} onPress={onClose} />
+      </Row>
+      <SearchField
+        autoFocus
+        label={t('stations.search')}
+        value={query}
+        onChangeText={setQuery}
+        onSubmitEditing={isBrowsing ? undefined : options[0]?.choose}
+      />
+    </FixedBody>
+  );
+
+  return (
+    <View style={styles.anchor}>
+      <Dropdown
+        ref={dropdown}
+        search
+        mode="modal"
+        dropdownPosition="bottom"
+        autoScroll={false}
+        maxHeight={480}
+        data={options}
+        labelField="name"
+        valueField="id"
+        placeholder=""
+        backgroundColor={useColors().scrim}
+        containerStyle={[styles.sheet, { marginTop: top }]}
+        renderRightIcon={() => null}
+        renderInputSearch={() => header}
+        flatListProps={{
+          ...useScrollProps(),
+          role: 'group',
+          accessibilityLabel: label,
+          CellRendererComponent: StationOption,
+          ListEmptyComponent: (
+            <EmptyState icon={SearchX} message={t('stations.noMatch')} />
+          ),
+        }}
+        onChange={(option: Option) => option.choose()}
+        onBlur={onClose}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  anchor: StyleSheet.absoluteFill,
+  sheet: {
+    flexGrow: 1,
+    paddingTop: space.m,
+    borderWidth: 0,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.raised,
+  },
+}));

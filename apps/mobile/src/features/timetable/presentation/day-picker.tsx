@@ -1,0 +1,35 @@
+import {
+  dateAt,
+  DAY,
+  weekdayOf,
+  type Instant,
+  type ServiceDate,
+} from '@jodi/railway/time';
+import type { ReactNode } from 'react';
+import { SegmentedControl } from '@/core/components/segmented-control';
+import { useLocale } from '@/core/i18n/locale';
+import { dayOfMonth, formatDay, formatWeekday } from '@/core/i18n/time-phrases';
+
+interface Props {
+  value: ServiceDate;
+  now: Instant;
+  onChange: (date: ServiceDate) => void;
+}
+
+export function DayPicker({ value, now, onChange }: Props): ReactNode {
+  const { t } = useLocale();
+  const week = Array.from({ length: 7 }, (_, days) => dateAt(now + days * DAY));
+  return (
+    <SegmentedControl
+      label={t('timetable.day')}
+      segments={week.map((date) => ({
+        value: date,
+        caption: formatWeekday(t, weekdayOf(date)),
+        label: String(dayOfMonth(date)),
+        spokenLabel: formatDay(t, date, now),
+      }))}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}

@@ -1,0 +1,6 @@
+export { RideRow } from './presentation/ride-row';
+export { liveStatus, runningDays, runStatus } from './presentation/run-phrases';
+export { StopTimeline } from './presentation/stop-timeline/stop-timeline';
+export { TrainRow } from './presentation/train-row';
+export { OldTimetableBanner, TrainsBanner } from './presentation/trains-banner';
+export { useTrains, type Trains } from './presentation/use-trains';

@@ -1,0 +1,20 @@
+import 'react-native-gesture-handler/jestSetup';
+import { View } from 'react-native';
+
+jest.mock('react-native-worklets', () =>
+  jest.requireActual('react-native-worklets/src/mock'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual(
+    '@react-native-async-storage/async-storage/jest/async-storage-mock',
+  ),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
+
+// The dropdown opens only once it knows where it is.
+jest
+  .spyOn(View.prototype, 'measureInWindow')
+  .mockImplementation((answer) => answer(0, 100, 300, 50));
