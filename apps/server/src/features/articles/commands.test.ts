@@ -58,6 +58,7 @@ test.each([
   ['with empty lines around it', `\n \n${PAGE}\n\n`],
   ['with front matter', `---\ntags: rail\n---\n${PAGE}`],
   ['with no space after the hash', PAGE.replace('# ', '#')],
+  ['with a no-break space', PAGE.replace('# ', '#\u00A0')],
   ['with closing hashes', PAGE.replace('property', 'property # ')],
   ['with an underlined title', PAGE.slice(2).replace('\n', '\n=====\n')],
 ])('a file saved %s reads like a clean one', async (_how, content) => {
