@@ -13,8 +13,8 @@ declare module 'fastify' {
   }
 }
 
-// A check written as code has no JSON Schema form, and is left out.
-function convert(schema: v.GenericSchema): JsonSchema {
+/** A check written as code has no JSON Schema form, and is left out. */
+export function jsonSchemaOf(schema: v.GenericSchema): JsonSchema {
   return toJsonSchema(schema, {
     target: 'openapi-3.0',
     typeMode: 'input',
@@ -27,21 +27,21 @@ function describeRoute(route: OperatorRoute): FastifySchema {
   const answer = contentType
     ? { content: { [contentType]: { schema: { format: 'binary' } } } }
     : response
-      ? convert(response)
+      ? jsonSchemaOf(response)
       : { type: 'null' };
   return {
     summary: route.summary,
     description: `Needs a ${route.role} key.`,
     security: route.secretIn ? [] : [{ key: [] }],
-    params: params && convert(params),
-    querystring: query && convert(query),
-    body: body && convert(body),
+    params: params && jsonSchemaOf(params),
+    querystring: query && jsonSchemaOf(query),
+    body: body && jsonSchemaOf(body),
     response: {
       [(response ?? contentType) ? 200 : 204]: {
         description: 'Done. Any change is committed.',
         ...answer,
       },
-      default: { description: 'Refused.', ...convert(refusalSchema) },
+      default: { description: 'Refused.', ...jsonSchemaOf(refusalSchema) },
     },
   };
 }
@@ -50,8 +50,8 @@ function describeHealth(): FastifySchema {
   return {
     summary: 'Say whether this process can serve',
     response: {
-      200: { description: 'It can.', ...convert(healthSchema) },
-      503: { description: 'It cannot.', ...convert(healthSchema) },
+      200: { description: 'It can.', ...jsonSchemaOf(healthSchema) },
+      503: { description: 'It cannot.', ...jsonSchemaOf(healthSchema) },
     },
   };
 }
