@@ -39,8 +39,11 @@ export function oneOf<const Word extends string>(
 /** Digits that a spreadsheet may have taken for a number, and given decimals. */
 export const numeral = v.pipe(
   v.string(),
-  v.transform((digits) => digits.replace(/[.,]00?$/, '')),
+  v.transform((digits) => digits.replace(/^(\d+)[.,]00?$/, '$1')),
 );
+
+/** What ties a feed's tables together. A spreadsheet may have respelled it. */
+export const id = v.pipe(numeral, v.toUpperCase());
 
 /** A special train's begins with a zero, which a spreadsheet drops. */
 export const trainNo = v.pipe(
@@ -81,18 +84,31 @@ function degrees(min: number, max: number): v.GenericSchema<string, number> {
 export const latitude = degrees(16, 19);
 export const longitude = degrees(77, 80);
 
-/** Minutes since midnight. Hours may pass 23. */
+const CLOCK = /^(\d\d?):([0-5]\d)(?::[0-5]\d)?(?: ?([AP])M)?$/;
+
+/** Minutes since midnight. Hours may pass 23, or have AM or PM after them. */
 export const time = v.pipe(
   v.string(),
-  v.regex(/^\d\d?:[0-5]\d(:[0-5]\d)?$/, 'is not a time such as 18:05'),
+  v.toUpperCase(),
+  v.regex(CLOCK, 'is not a time such as 18:05'),
+  v.check(
+    (clock) => !clock.endsWith('M') || parseInt(clock) <= 12,
+    'has AM or PM after an hour above 12',
+  ),
   v.transform((clock) => {
-    const [hours, minutes] = clock.split(':');
-    return Number(hours) * 60 + Number(minutes);
+    const [, hours, minutes, half] = CLOCK.exec(clock) ?? [];
+    const hour = half
+      ? (Number(hours) % 12) + (half === 'P' ? 12 : 0)
+      : Number(hours);
+    return hour * 60 + Number(minutes);
   }),
 );
 
+/** The year must come first, since 04/01/2026 could be in April or January. */
 export const date = v.pipe(
   v.string(),
-  v.transform((day) => day.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')),
-  v.check(isServiceDate, 'is not a date such as 20251109'),
+  v.transform((day) =>
+    day.replace(/^(\d{4})([-/.]?)(\d\d)\2(\d\d)([.,]00?)?$/, '$1-$3-$4'),
+  ),
+  v.check(isServiceDate, 'is not a date with the year first, such as 20251109'),
 );

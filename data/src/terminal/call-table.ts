@@ -24,6 +24,11 @@ const week = v.pipe(
   v.includes('1', 'has no running day'),
 );
 
+const platform = v.pipe(
+  cell.id,
+  v.regex(/^\d\d?[A-Z]?$/, 'is not a platform such as 4 or 6A'),
+);
+
 export const CALL_COLUMNS = {
   terminal: cell.oneOf(TERMINAL_CODES),
   train_no: cell.trainNo,
@@ -36,18 +41,21 @@ export const CALL_COLUMNS = {
   arrival_days: v.undefinedable(week),
   departs: v.undefinedable(timeOfDay),
   departure_days: v.undefinedable(week),
-  usual_platform: v.optional(v.pipe(cell.numeral, v.toUpperCase())),
+  usual_platform: v.optional(platform),
 };
 
 export type CallRow = Row<typeof CALL_COLUMNS>;
 
 const EVENTS = [
-  ['arrives', 'arrival_days'],
-  ['departs', 'departure_days'],
+  ['arrives', 'arrival_days', 'origin_code'],
+  ['departs', 'departure_days', 'destination_code'],
 ] as const;
 
-/** A table of terminal calls, keyed like `12723 at SC`, in that order. */
-export function readCallTable(file: TableFile): Map<string, CallRow> {
+export const callKey = (row: CallRow): string =>
+  `${row.train_no} at ${row.terminal}`;
+
+/** A table of terminal calls, by train number and then terminal. */
+export function readCallTable(file: TableFile): CallRow[] {
   const rows = readTable(file, CALL_COLUMNS);
 
   // A spreadsheet saves 0000010 as 10. Where zeros survived, a short week is a slip.
@@ -59,7 +67,13 @@ export function readCallTable(file: TableFile): Map<string, CallRow> {
     if (!row.arrives && !row.departs) {
       throw new DataError(row.at, 'arrives and departs are both empty');
     }
-    for (const [time, days] of EVENTS) {
+    for (const [time, days, end] of EVENTS) {
+      if (!row[time] && row[end] !== row.terminal) {
+        throw new DataError(
+          row.at,
+          `${time} is empty, but ${end} is not ${row.terminal}`,
+        );
+      }
       const digits = row[days];
       if (!row[time] !== !digits) {
         throw new DataError(
@@ -74,6 +88,6 @@ export function readCallTable(file: TableFile): Map<string, CallRow> {
     }
   }
 
-  const calls = indexRows(rows, (row) => `${row.train_no} at ${row.terminal}`);
-  return new Map([...calls].sort(([a], [b]) => a.localeCompare(b, 'en')));
+  indexRows(rows, callKey);
+  return rows.sort((a, b) => (callKey(a) < callKey(b) ? -1 : 1));
 }

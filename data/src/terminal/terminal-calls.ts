@@ -16,7 +16,7 @@ function weeklyTime(time?: string, days?: string): WeeklyTime | null {
 }
 
 export function readTerminalCalls(tables: Folder, warn: Warn): TerminalAssets {
-  const rows = [...readCallTable(tables('terminal-calls.csv')).values()];
+  const rows = readCallTable(tables('terminal-calls.csv'));
   const namesFor = readExpressNames(tables, warn);
 
   return {
