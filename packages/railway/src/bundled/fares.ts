@@ -1,4 +1,4 @@
-import tables from '../../assets/fares.json';
+import tables from '../../assets/fares.json' with { type: 'json' };
 import { createTariff } from '../fares';
 import { network } from './network';
 

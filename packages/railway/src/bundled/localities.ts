@@ -1,4 +1,4 @@
-import rows from '../../assets/localities.json';
+import rows from '../../assets/localities.json' with { type: 'json' };
 import type { Locality } from '../localities';
 
 /** The places near the network that this release ships with. */

@@ -1,4 +1,4 @@
-import calls from '../../assets/terminal-calls.json';
+import calls from '../../assets/terminal-calls.json' with { type: 'json' };
 import type { TerminalCall } from '../network';
 
 export type { TerminalCall };

@@ -1,4 +1,4 @@
-import geography from '../../assets/track.json';
+import geography from '../../assets/track.json' with { type: 'json' };
 import type { Point } from '../geo';
 import type { TrackSection } from '../network';
 

@@ -1,4 +1,4 @@
-import platforms from '../../assets/usual-platforms.json';
+import platforms from '../../assets/usual-platforms.json' with { type: 'json' };
 import type { TerminalCode } from '../network';
 
 const byCall: Partial<Record<string, string>> = platforms;

@@ -2,7 +2,7 @@ import { network } from '@jodi/railway/bundled/network';
 import type { StationId } from '@jodi/railway/network';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/core/components/button';
@@ -12,7 +12,7 @@ import { FixedBody, useScrollProps } from '@/core/components/scroll-body';
 import { SearchField } from '@/core/components/search-field';
 import { Text } from '@/core/components/text';
 import { useLocale } from '@/core/i18n/locale';
-import { radius, space } from '@/core/theme/tokens';
+import { COLUMN_WIDTH, radius, space } from '@/core/theme/tokens';
 import { themedStyles, useColors } from '@/core/theme/use-colors';
 import { findStations } from '../domain/find-stations';
 import { StationOption, type Option } from './station-option';
@@ -34,6 +34,7 @@ export function StationDropdown({
   const { t, local } = useLocale();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const [query, setQuery] = useState('');
   const dropdown = useRef<IDropdownRef>(null);
 
@@ -84,13 +85,12 @@ export function StationDropdown({
         mode="modal"
         dropdownPosition="bottom"
         autoScroll={false}
-        maxHeight={480}
         data={options}
         labelField="name"
         valueField="id"
         placeholder=""
         backgroundColor={useColors().scrim}
-        containerStyle={[styles.sheet, { marginTop: top }]}
+        containerStyle={[styles.sheet, { marginTop: top, width }]}
         renderRightIcon={() => null}
         renderInputSearch={() => header}
         flatListProps={{
@@ -113,6 +113,10 @@ const useStyles = themedStyles((colors) => ({
   anchor: StyleSheet.absoluteFill,
   sheet: {
     flexGrow: 1,
+    alignSelf: 'center',
+    left: 0,
+    maxWidth: COLUMN_WIDTH,
+    maxHeight: '100%',
     paddingTop: space.m,
     borderWidth: 0,
     borderTopLeftRadius: radius.sheet,
