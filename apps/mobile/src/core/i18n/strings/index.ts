@@ -2,6 +2,7 @@ import { common, feed, screens } from './common';
 import { fares } from './fares';
 import { home } from './home';
 import { journeys, live } from './journeys';
+import { nearest } from './nearest';
 import { routes } from './routes';
 import { saved, settings } from './settings';
 import { stations } from './stations';
@@ -18,6 +19,7 @@ export const strings = {
   home,
   journeys,
   live,
+  nearest,
   routes,
   saved,
   screens,
