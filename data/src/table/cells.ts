@@ -37,9 +37,19 @@ export function oneOf<const Word extends string>(
 }
 
 /** Digits that a spreadsheet may have taken for a number, and given decimals. */
-export const numeral = v.pipe(
+const numeral = v.pipe(
   v.string(),
   v.transform((digits) => digits.replace(/^(\d+)[.,]00?$/, '$1')),
+);
+
+/** Digits that are no quantity, so a mark between thousands means nothing. */
+export const ungrouped = v.pipe(
+  numeral,
+  v.transform((digits) =>
+    /^\d{1,3}([,. ]\d{2,3})*[,. ]\d{3}$/.test(digits)
+      ? digits.replace(/\D/g, '')
+      : digits,
+  ),
 );
 
 /** What ties a feed's tables together. A spreadsheet may have respelled it. */
@@ -47,13 +57,13 @@ export const id = v.pipe(numeral, v.toUpperCase());
 
 /** A special train's begins with a zero, which a spreadsheet drops. */
 export const trainNo = v.pipe(
-  numeral,
+  ungrouped,
   v.regex(/^\d{4,5}$/, 'is not a five-digit train number'),
   v.transform((digits) => digits.padStart(5, '0')),
 );
 
 export const flag = v.pipe(
-  v.string(),
+  numeral,
   v.parseBoolean(undefined, 'is neither 1 nor 0'),
 );
 
@@ -106,9 +116,9 @@ export const time = v.pipe(
 
 /** The year must come first, since 04/01/2026 could be in April or January. */
 export const date = v.pipe(
-  v.string(),
+  ungrouped,
   v.transform((day) =>
-    day.replace(/^(\d{4})([-/.]?)(\d\d)\2(\d\d)([.,]00?)?$/, '$1-$3-$4'),
+    day.replace(/^(\d{4})([-/.]?)(\d\d)\2(\d\d)$/, '$1-$3-$4'),
   ),
   v.check(isServiceDate, 'is not a date with the year first, such as 20251109'),
 );

@@ -21,7 +21,10 @@ test.each([
   ['quotation marks', CLEAN.replace(/[^,\n]+/g, '"$&"')],
   ['stray spaces', CLEAN.replaceAll(',', '\u00A0, ')],
   ['headings in words', CLEAN.replace('train_no', 'Train No')],
-  ['numbers respelled', CLEAN.replace('07001', '7001.0')],
+  [
+    'numbers respelled',
+    CLEAN.replace('07001', '7001.0').replace('12723', '"12,723"'),
+  ],
   [
     'AM and PM',
     CLEAN.replace('18:05', '6:05:00 PM').replace('00:30', '12:30 am'),

@@ -19,7 +19,7 @@ const timeOfDay = v.pipe(
 const NOT_A_WEEK = 'is not seven 1s and 0s from Monday, such as 1111100';
 
 const week = v.pipe(
-  cell.numeral,
+  cell.ungrouped,
   v.regex(/^[01]{1,7}$/, NOT_A_WEEK),
   v.includes('1', 'has no running day'),
 );
