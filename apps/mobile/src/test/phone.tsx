@@ -1,16 +1,23 @@
 import { india } from '@jodi/railway/test';
+import { SECOND } from '@jodi/railway/time';
 import {
   act,
   fireEvent,
   renderRouter,
   screen,
 } from 'expo-router/testing-library';
-import { createHttpBackend, type Fetch } from '@/core/http/http-backend';
 import { ServicesContext } from '@/core/services';
+import { aDevice } from './device';
 
 /** Lets time pass, and whatever was waiting for it happen. */
 export const wait = (duration = 0) =>
   act(() => jest.advanceTimersByTimeAsync(duration));
+
+/** Jumps to an India time, as a phone does that wakes from sleep. */
+export async function skipTo(time: string) {
+  jest.setSystemTime(india(time) - SECOND);
+  await wait(SECOND);
+}
 
 export async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
@@ -23,54 +30,21 @@ export const sentences = (pattern: RegExp) =>
     .queryAllByLabelText(pattern)
     .map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
 
-/**
- * A phone with the whole app on it. Set `rows` by path, or `fetch`, to decide
- * what the backend answers. Storage outlives each `open`, which is a restart.
- */
+/** A device with the whole app on it. Each `open` is a restart. */
 export function aPhone({ time = '18:00', language = 'en' } = {}) {
-  const listeners = new Set<(isOnline: boolean) => void>();
-  const stored = new Map<string, string>();
-  let isOnline = true;
+  const device = aDevice(language);
   let running: { unmount: () => void } | undefined;
   jest.useFakeTimers({ now: india(time) });
 
-  const phone = {
-    stored,
-    rows: {} as Record<string, unknown[]>,
-    requests: [] as string[],
-    fetch: (async (path) => Response.json(phone.rows[path] ?? [])) as Fetch,
-    storage: {
-      getItem: async (key: string) => stored.get(key) ?? null,
-      setItem: async (key: string, text: string) => void stored.set(key, text),
-    },
-
-    store(name: string, data: unknown) {
-      stored.set(`jodi-rail/${name}`, JSON.stringify({ version: 1, data }));
-    },
-
-    async setOnline(value: boolean) {
-      isOnline = value;
-      act(() => listeners.forEach((listener) => listener(value)));
+  return Object.assign(device, {
+    async setOnline(isOnline: boolean) {
+      act(() => device.connect(isOnline));
       await wait();
     },
 
     async open(link: string) {
       running?.unmount();
-      const services = {
-        backend: createHttpBackend('', async (path, init) => {
-          phone.requests.push(path);
-          if (!isOnline) throw new TypeError('Network request failed');
-          return phone.fetch(path, init);
-        }),
-        storage: phone.storage,
-        deviceClock: () => Date.now(),
-        deviceLanguage: language,
-        watchConnection(listener: (isOnline: boolean) => void) {
-          listener(isOnline);
-          listeners.add(listener);
-          return () => void listeners.delete(listener);
-        },
-      };
+      const services = device.start();
       running = renderRouter(`${__dirname}/../app`, {
         initialUrl: link,
         wrapper: ({ children }) => (
@@ -80,6 +54,5 @@ export function aPhone({ time = '18:00', language = 'en' } = {}) {
       await wait();
       await wait();
     },
-  };
-  return phone;
+  });
 }

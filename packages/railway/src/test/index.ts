@@ -1,3 +1,4 @@
+import { network } from '../bundled/network';
 import type { ScheduledTrip } from '../network';
 import { EVERY_DAY, formatIso } from '../time';
 import type { LiveCommuterTrain } from '../wire';
@@ -48,4 +49,14 @@ export function aLiveTrain(
     expectedAt: {},
     ...overrides,
   };
+}
+
+/** A feed row that cancels a run of a train in the real timetable. */
+export function aCancellation(trainNo: string, serviceDate = WEDNESDAY) {
+  const { routeId, stops } = network.trip(trainNo)!;
+  return aLiveTrain(trainNo, `${stops[0].stationId} 09:00`, {
+    routeId,
+    serviceDate,
+    state: 'cancelled',
+  });
 }

@@ -1,16 +1,11 @@
 import { DefaultTheme, ThemeProvider } from 'expo-router';
-import {
-  Drawer,
-  useDrawerStatus,
-  type DrawerContentComponentProps,
-} from 'expo-router/drawer';
+import { Drawer } from 'expo-router/drawer';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
-import { Column } from '@/core/components/layout';
 import { useLocale } from '@/core/i18n/locale';
 import { useColors } from '@/core/theme/use-colors';
 import { DrawerMenu } from '@/features/home';
+import { DrawerPanel } from './drawer-panel';
 
 export function AppDrawer(): ReactNode {
   const { t } = useLocale();
@@ -21,7 +16,14 @@ export function AppDrawer(): ReactNode {
     <ThemeProvider value={{ ...DefaultTheme, colors }}>
       <StatusBar style="auto" />
       <Drawer
-        drawerContent={(props) => <DrawerPanel {...props} />}
+        drawerContent={({ navigation }) => {
+          const close = (): void => navigation.closeDrawer();
+          return (
+            <DrawerPanel onClose={close}>
+              <DrawerMenu onClose={close} />
+            </DrawerPanel>
+          );
+        }}
         screenOptions={{
           headerShown: false,
           drawerType: 'front',
@@ -32,16 +34,5 @@ export function AppDrawer(): ReactNode {
         }}
       />
     </ThemeProvider>
-  );
-}
-
-/** A closed drawer is only off screen, where Tab and screen readers still go. */
-function DrawerPanel({ navigation }: DrawerContentComponentProps): ReactNode {
-  const isClosed = useDrawerStatus() === 'closed';
-  if (isClosed && Platform.OS === 'web') return null;
-  return (
-    <Column grow aria-hidden={isClosed}>
-      <DrawerMenu onClose={() => navigation.closeDrawer()} />
-    </Column>
   );
 }

@@ -96,6 +96,7 @@ export function StationDropdown({
         flatListProps={{
           ...useScrollProps(),
           role: 'group',
+          initialNumToRender: 16,
           accessibilityLabel: label,
           CellRendererComponent: StationOption,
           ListEmptyComponent: (

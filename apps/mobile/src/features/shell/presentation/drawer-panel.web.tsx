@@ -1,0 +1,35 @@
+import { useDrawerStatus } from 'expo-router/drawer';
+import { useEffect, useRef, type ReactNode } from 'react';
+import type { DrawerPanelProps } from './drawer-panel';
+
+/** Has the keyboard while it is open, and is out of Tab's way when closed. */
+export function DrawerPanel({
+  onClose,
+  children,
+}: DrawerPanelProps): ReactNode {
+  const isOpen = useDrawerStatus() === 'open';
+  const panel = useRef<HTMLDivElement>(null);
+
+  useEffect(() => {
+    if (!isOpen) return;
+    const opener = document.activeElement;
+    const screens = document.querySelectorAll('main');
+    screens.forEach((screen) => (screen.inert = true));
+    panel.current?.querySelector('button')?.focus({ preventScroll: true });
+
+    return () => {
+      screens.forEach((screen) => (screen.inert = false));
+      if (opener instanceof HTMLElement) opener.focus();
+    };
+  }, [isOpen]);
+
+  return (
+    <div
+      ref={panel}
+      style={{ display: isOpen ? 'flex' : 'none', height: '100%' }}
+      onKeyDown={({ key }) => key === 'Escape' && onClose()}
+    >
+      {children}
+    </div>
+  );
+}

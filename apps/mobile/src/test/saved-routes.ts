@@ -1,0 +1,20 @@
+import { iso } from '@jodi/railway/test';
+
+/** A saved route from `HTCY-SC`. */
+export function aSavedRoute(codes: string, order = 0) {
+  const [fromId, toId] = codes.split('-');
+  return { id: codes, fromId, toId, label: '', order, createdAt: iso('09:00') };
+}
+
+export const TEN_ROUTES = [
+  'LPI',
+  'CDNR',
+  'HFZ',
+  'HTCY',
+  'BRBD',
+  'BTNR',
+  'FNB',
+  'NCHS',
+  'BMT',
+  'SJVP',
+].map((fromId, order) => aSavedRoute(`${fromId}-SC`, order));
