@@ -1,23 +1,76 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
+import { description, name, name_localized } from './public/manifest.json';
 
-if (process.env.NODE_ENV === 'production' && !process.env.EXPO_PUBLIC_API_URL) {
+const ENV_FILE = join(__dirname, '../../.env');
+if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
+
+const isRelease = process.env.NODE_ENV === 'production';
+if (
+  isRelease &&
+  !/^(https?:\/)?\//.test(process.env.EXPO_PUBLIC_API_URL ?? '')
+) {
   throw new Error(
-    'Set EXPO_PUBLIC_API_URL to the address at which riders reach the server.',
+    'EXPO_PUBLIC_API_URL must be set to the address at which riders reach the server, such as https://api.example.org',
   );
 }
 
+const names = { en: name, ...name_localized };
+
 const config: ExpoConfig = {
-  name: 'Jodi Rail',
+  name,
+  description,
+  version,
   slug: 'jodi-rail',
   scheme: 'jodirail',
-  version,
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.jodirail', supportsTablet: true },
-  android: { package: 'app.jodirail' },
-  web: { output: 'single' },
+  updates: { enabled: false },
+  locales: Object.fromEntries(
+    Object.entries(names).map(([language, label]) => [
+      language,
+      { ios: { CFBundleDisplayName: label }, android: { app_name: label } },
+    ]),
+  ),
+  ios: {
+    bundleIdentifier: 'app.jodirail',
+    supportsTablet: true,
+    infoPlist: {
+      ITSAppUsesNonExemptEncryption: false,
+      RCTAsyncStorageExcludeFromBackup: true,
+    },
+  },
+  android: {
+    package: 'app.jodirail',
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: '#00754F',
+    },
+    allowBackup: false,
+    // Expo's template and libraries ask for these, and the app uses none.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
+    ['expo-localization', { supportedLocales: Object.keys(names) }],
+    [
+      'expo-splash-screen',
+      {
+        imageWidth: 200,
+        image: './assets/splash-light.png',
+        backgroundColor: '#FFFFFF',
+        dark: { image: './assets/splash-dark.png', backgroundColor: '#0F1012' },
+      },
+    ],
   ],
 };
 

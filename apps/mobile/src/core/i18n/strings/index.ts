@@ -1,4 +1,6 @@
+import { about, privacy } from './about';
 import { common, feed, screens } from './common';
+import { limits, sources, topics } from './credits';
 import { fares } from './fares';
 import { home } from './home';
 import { journeys, live } from './journeys';
@@ -13,20 +15,25 @@ import { trains } from './trains';
 
 /** Every word of the app. None takes a plural, which Hermes cannot choose. */
 export const strings = {
+  about,
   common,
   fares,
   feed,
   home,
   journeys,
+  limits,
   live,
   nearest,
+  privacy,
   routes,
   saved,
   screens,
   settings,
+  sources,
   stations,
   status,
   time,
   timetable,
+  topics,
   trains,
 } satisfies Record<string, StringTable>;
