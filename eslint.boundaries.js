@@ -59,7 +59,12 @@ function zonesOf([root, features]) {
       from: `${root}/features`,
       except: [
         feature,
-        ...features.slice(0, place).map((earlier) => `${earlier}/index.ts`),
+        ...features
+          .slice(0, place)
+          .flatMap((earlier) => [
+            `${earlier}/index.ts`,
+            `${earlier}/domain/index.ts`,
+          ]),
       ],
       message: 'Use only an earlier feature, and only through its index.ts.',
     })),

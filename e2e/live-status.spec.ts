@@ -1,5 +1,5 @@
 import { aLiveTrain, india, iso } from '@jodi/railway/test';
-import { fixturesFor } from '../dev/app/fixtures';
+import { fixturesFor } from '../dev/src/fixtures';
 import { expect, test } from './support/fixtures';
 
 const FEED = '/live/commuter';

@@ -1,4 +1,4 @@
-import { aSavedRoute, TEN_ROUTES } from '../apps/mobile/src/test/saved-routes';
+import { aSavedRoute, TEN_ROUTES } from '@jodi/railway/test';
 import { expect, test } from './support/fixtures';
 
 const EMPTY = 'Save a route from Live Status to see it here';

@@ -1,6 +1,6 @@
 import { SECOND } from '@jodi/railway/time';
 import type { Fetch } from '@/core/http/http-backend';
-import { fixturesFor } from './fixtures';
+import { fixturesFor } from '../src/fixtures';
 
 /** Answers with the fixtures, a second after the app has given up. */
 export const slow: Fetch = async (url) => {

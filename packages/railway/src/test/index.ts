@@ -3,6 +3,8 @@ import type { ScheduledTrip } from '../network';
 import { EVERY_DAY, formatIso } from '../time';
 import type { LiveCommuterTrain } from '../wire';
 
+export * from './saved-routes';
+
 /** The day on which tests take place unless they name another. */
 export const WEDNESDAY = '2027-01-13';
 

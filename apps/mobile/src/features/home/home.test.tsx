@@ -1,10 +1,14 @@
-import { aCancellation, aLiveTrain } from '@jodi/railway/test';
+import {
+  aCancellation,
+  aLiveTrain,
+  aSavedRoute,
+  TEN_ROUTES,
+} from '@jodi/railway/test';
 import { SECOND } from '@jodi/railway/time';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { SwipeRow } from 'react-native-swipe-list-view';
 import { aPhone, press, sentences, wait } from '@/test/phone';
-import { aSavedRoute, TEN_ROUTES } from '@/test/saved-routes';
 
 const EMPTY = 'Save a route from Live Status to see it here';
 

@@ -10,7 +10,7 @@ import {
   RefreshControl,
 } from 'react-native';
 import { aPhone, press, sentences, skipTo, wait } from '@/test/phone';
-import { fixturesFor } from '../../../../../dev/app/fixtures';
+import { fixturesFor } from '../../../../../dev/src/fixtures';
 import { STAND_INS } from '../../../../../dev/app/stand-ins';
 
 const FEED = '/live/commuter';

@@ -14,7 +14,7 @@ import {
   type Instant,
   type TimeWindow,
 } from '@jodi/railway/time';
-import { sensibleJourneys } from '@/features/journeys';
+import { sensibleJourneys } from '@/features/journeys/domain';
 
 interface Timetable {
   /** Every direct train, and each connection that beats them, by departure. */

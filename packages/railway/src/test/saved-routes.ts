@@ -1,9 +1,14 @@
-import { iso } from '@jodi/railway/test';
-
 /** A saved route from `HTCY-SC`. */
 export function aSavedRoute(codes: string, order = 0) {
   const [fromId, toId] = codes.split('-');
-  return { id: codes, fromId, toId, label: '', order, createdAt: iso('09:00') };
+  return {
+    id: codes,
+    fromId,
+    toId,
+    label: '',
+    order,
+    createdAt: '2027-01-13T09:00:00+05:30',
+  };
 }
 
 export const TEN_ROUTES = [

@@ -1,0 +1,1 @@
+export { sensibleJourneys } from './sensible-journeys';
