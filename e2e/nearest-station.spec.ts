@@ -8,7 +8,7 @@ const NEAR_AMEERPET = [
   'Necklace Road, 1.8 km, 22 trains a day',
 ];
 
-test('two letters start no search, and a known locality gives three stations, the nearest first', async ({
+test('acceptance 9: two letters start no search, and a known locality gives three stations, the nearest first', async ({
   page,
   rider,
 }) => {

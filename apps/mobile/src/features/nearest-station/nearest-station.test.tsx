@@ -17,7 +17,7 @@ async function type(text: string) {
   await wait(1000);
 }
 
-test('two letters start no search, and a known locality gives three stations, the nearest first', async () => {
+test('acceptance 9: two letters start no search, and a known locality gives three stations, the nearest first', async () => {
   const phone = aPhone();
   await phone.open('/nearest');
 
