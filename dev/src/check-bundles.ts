@@ -17,12 +17,18 @@ function sourcesOf(platform: string): string[] {
 }
 
 // Hermes's compiler has no build for Linux on Arm.
-const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
+const bytecode =
+  process.platform === 'linux' && process.arch === 'arm64'
+    ? '--no-bytecode'
+    : '';
 
-execSync(`npm exec -w @jodi/mobile -- expo export --platform all --source-maps ${bytecode} --output-dir "${OUTPUT}"`, {
-  stdio: 'inherit',
-  env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://api.example.org' },
-});
+execSync(
+  `npm exec -w @jodi/mobile -- expo export --platform all --source-maps ${bytecode} --output-dir "${OUTPUT}"`,
+  {
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://api.example.org' },
+  },
+);
 
 for (const platform of PLATFORMS) {
   const sources = sourcesOf(platform);
@@ -33,5 +39,7 @@ for (const platform of PLATFORMS) {
   if (strays.length > 0) {
     throw new Error(`The ${platform} release holds ${strays.join(', ')}`);
   }
-  console.log(`${platform}: ${sources.length} of the project's files, none from dev/`);
+  console.log(
+    `${platform}: ${sources.length} of the project's files, none from dev/`,
+  );
 }

@@ -7,5 +7,6 @@ export {
 export { readTime } from './core/ops/typed-time';
 export { loadEnvFile, setting } from './core/settings';
 export { Refusal } from './core/refusal';
+export { planRun, type Disruption } from './features/commuter';
 export { createKey } from './features/keys';
 export { startServer, type RunningServer } from './server';

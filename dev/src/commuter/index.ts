@@ -1,32 +1,50 @@
 import { serviceDatesIn } from '@jodi/railway/runs';
-import { formatIso, HOUR, type Instant } from '@jodi/railway/time';
+import {
+  DAY,
+  MINUTE,
+  SECOND,
+  type Instant,
+  type ServiceDate,
+} from '@jodi/railway/time';
 import type { Simulator } from '../simulator';
+import { disruptionsAfter } from './disruptions';
+import { createFleet } from './fleet';
 import { workDay } from './rakes';
+import { FIX_EVERY, type SentFix } from './tracker';
 
-/** Runs the timetable, and reports each arrival and departure. */
-export const simulateCommuterTrains: Simulator = ({ operator, seed }) => {
-  let reportedUntil: Instant = -Infinity;
+/** Long enough to show which way every rake is going, even one that is held. */
+const LOOK_BACK = 30 * MINUTE;
+
+/** At start-up, or after the machine has slept, a few old fixes will do. */
+function isWorthSending({ sentAt }: SentFix, now: Instant): boolean {
+  const age = now - sentAt;
+  return age < MINUTE || (age < LOOK_BACK && age % (90 * SECOND) < FIX_EVERY);
+}
+
+/** Announces a few disruptions, and runs the timetable with tracked rakes. */
+export const simulateCommuterTrains: Simulator = (simulation) => {
+  const { operator, clock, seed } = simulation;
+  const fleet = createFleet(simulation);
+  const disruptions = disruptionsAfter(clock());
+  const opened = new Set<ServiceDate>();
+
+  async function open(date: ServiceDate, now: Instant): Promise<void> {
+    const announcements = disruptions
+      .filter(({ serviceDate }) => serviceDate === date)
+      .map(({ trainNo, serviceDate, change }) => ({
+        trainNo,
+        serviceDate,
+        ...change,
+      }));
+    await operator('POST', '/disruptions', announcements);
+    await fleet.enlist(workDay(date, seed, disruptions), now - LOOK_BACK);
+    opened.add(date);
+  }
 
   return async (now) => {
-    const start = Math.max(reportedUntil, now - HOUR);
-    const reports = serviceDatesIn({ start, end: now })
-      .flatMap((date) => workDay(date, seed).flat())
-      .flatMap(({ run: { trainNo, serviceDate }, halts }) =>
-        halts
-          .flatMap(({ stationId, arrival, departure }) => [
-            { stationId, event: 'arrived', at: arrival },
-            { stationId, event: 'departed', at: departure },
-          ])
-          .slice(1, -1)
-          .filter(({ stationId, at }) => stationId && at > start && at <= now)
-          .map((each) => ({
-            ...each,
-            trainNo,
-            serviceDate,
-            at: formatIso(each.at),
-          })),
-      );
-    if (reports.length > 0) await operator('POST', '/reports', reports);
-    reportedUntil = now;
+    for (const date of serviceDatesIn({ start: now, end: now + DAY })) {
+      if (!opened.has(date)) await open(date, now);
+    }
+    await fleet.sendUntil(now, (fix) => isWorthSending(fix, now));
   };
 };

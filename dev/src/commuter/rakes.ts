@@ -1,16 +1,15 @@
 import { network } from '@jodi/railway/bundled/network';
-import {
-  destinationOf,
-  originOf,
-  runKey,
-  scheduledRunsOn,
-  type Run,
-} from '@jodi/railway/runs';
-import { MINUTE, type ServiceDate } from '@jodi/railway/time';
+import type { Position } from '@jodi/railway/geo';
+import { destinationOf, originOf, runKey, type Run } from '@jodi/railway/runs';
+import { MINUTE, type Instant, type ServiceDate } from '@jodi/railway/time';
+import { placeAt } from '@jodi/railway/track';
+import { planRun, type Disruption } from '@jodi/server';
 import { seededRandom } from '../random';
-import { work, type Working } from './working';
+import { kmAt, work, type Working } from './working';
 
 const TURN_ROUND = 4 * MINUTE;
+const POWERED_BEFORE = 20 * MINUTE;
+const POWERED_AFTER = 5 * MINUTE;
 
 function canFollow(earlier: Run, later: Run): boolean {
   const [end, start] = [destinationOf(earlier), originOf(later)];
@@ -24,10 +23,19 @@ function canFollow(earlier: Run, later: Run): boolean {
  * A day's trains, shared out among rakes. A rake takes its next train from
  * where its last one ended, and so hands its delay on.
  */
-export function workDay(date: ServiceDate, seed: string): Working[][] {
-  const runs = scheduledRunsOn(network.trips, date).sort(
-    (a, b) => originOf(a).scheduledDeparture - originOf(b).scheduledDeparture,
-  );
+export function workDay(
+  serviceDate: ServiceDate,
+  seed: string,
+  disruptions: readonly Disruption[] = [],
+): Working[][] {
+  const runs = network.trips
+    .flatMap(({ trainNo }) => {
+      const id = { trainNo, serviceDate };
+      const own = disruptions.filter((each) => runKey(each) === runKey(id));
+      return planRun(id, network, own) ?? [];
+    })
+    .filter(({ status }) => status.kind !== 'cancelled')
+    .sort((a, b) => originOf(a).departure - originOf(b).departure);
 
   const rakes: Working[][] = [];
   for (const run of runs) {
@@ -37,8 +45,24 @@ export function workDay(date: ServiceDate, seed: string): Working[][] {
       ) ?? [];
     if (rake.length === 0) rakes.push(rake);
 
-    const readyAt = (rake.at(-1)?.end ?? -Infinity) + TURN_ROUND;
+    const readyAt = Math.max(
+      originOf(run).scheduledDeparture + run.lateStartMin * MINUTE,
+      (rake.at(-1)?.end ?? -Infinity) + TURN_ROUND,
+    );
     rake.push(work(run, readyAt, seededRandom(seed, runKey(run))));
   }
   return rakes;
+}
+
+/** Where a rake is, unless it is switched off between two distant trains. */
+export function positionOf(
+  rake: readonly Working[],
+  at: Instant,
+): Position | undefined {
+  const awake = rake.filter(
+    ({ start, end }) =>
+      at >= start - POWERED_BEFORE && at <= end + POWERED_AFTER,
+  );
+  const working = awake.find(({ end }) => at <= end) ?? awake[0];
+  return working && placeAt(working.path, kmAt(working, at));
 }

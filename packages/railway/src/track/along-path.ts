@@ -34,26 +34,35 @@ export function projectOnto(
   position: Position,
 ): PathProjection {
   // Over a few km the earth is flat, once longitude is shrunk to scale.
-  const lonWeight = Math.cos(radians(position.lat)) ** 2;
-  const dot = (origin: Position, a: Position, b: Position): number =>
-    (a.lat - origin.lat) * (b.lat - origin.lat) +
-    (a.lon - origin.lon) * (b.lon - origin.lon) * lonWeight;
+  const scale = Math.cos(radians(position.lat));
 
   let [from] = vertices;
   let nearest = from;
-  for (const to of vertices.slice(1)) {
-    const share = dot(from, position, to) / dot(from, to, to);
-    const foot = partWay(from, to, share);
-    if (dot(position, foot, foot) < dot(position, nearest, nearest)) {
-      nearest = foot;
+  let least = Infinity;
+  for (const to of vertices) {
+    if (to === from) continue;
+    const east = (position.lon - from.lon) * scale;
+    const north = position.lat - from.lat;
+    const stepEast = (to.lon - from.lon) * scale;
+    const stepNorth = to.lat - from.lat;
+    const share = withinEnds(
+      (east * stepEast + north * stepNorth) / (stepEast ** 2 + stepNorth ** 2),
+    );
+    const squared =
+      (east - share * stepEast) ** 2 + (north - share * stepNorth) ** 2;
+    if (squared < least) {
+      least = squared;
+      nearest = partWay(from, to, share);
     }
     from = to;
   }
   return { km: nearest.km, offKm: haversineKm(position, nearest) };
 }
 
+const withinEnds = (share: number): number => Math.min(1, Math.max(0, share));
+
 function partWay(from: PathVertex, to: PathVertex, share: number): PathVertex {
-  const part = Math.min(1, Math.max(0, share));
+  const part = withinEnds(share);
   return {
     lat: from.lat + (to.lat - from.lat) * part,
     lon: from.lon + (to.lon - from.lon) * part,

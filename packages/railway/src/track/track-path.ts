@@ -1,5 +1,12 @@
 import { haversineKm, type Point, type Position } from '../geo';
-import type { Route, StationId, StationPair, TrackSection } from '../network';
+import type {
+  Network,
+  Route,
+  StationId,
+  StationPair,
+  TrackSection,
+} from '../network';
+import { destinationOf, originOf, type Run } from '../runs';
 
 /** A vertex of a path, and how far along the path it lies. */
 export interface PathVertex extends Position {
@@ -44,6 +51,18 @@ export function pathBetween(
   const [first, second, ...rest] = vertices;
   if (!first || !second) return undefined;
   return { vertices: [first, second, ...rest], lengthKm: km, stationKm };
+}
+
+/** The track that a run covers, from where it really starts to where it ends. */
+export function pathOfRun(
+  sections: readonly TrackSection[],
+  network: Network,
+  run: Run,
+): TrackPath | undefined {
+  const route = network.route(run.routeId);
+  const fromId = originOf(run).stationId;
+  const toId = destinationOf(run).stationId;
+  return route && pathBetween(sections, route, { fromId, toId });
 }
 
 function stationsAfter(

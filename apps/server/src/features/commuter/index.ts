@@ -13,9 +13,17 @@ export { planFinder } from './data/disruption-store';
 export { liveRuns } from './data/live-runs';
 export { markHeard } from './data/position-store';
 export { recordReports } from './data/report-store';
+export type { Disruption } from './domain/disruption';
 export type { LiveRun } from './domain/live-run';
-export type { Plan } from './domain/plan';
+export { planRun, type FindPlan, type Plan } from './domain/plan';
 export type { Report } from './domain/report';
+export { datesIn, describeDates, type RunRange } from './domain/run-range';
+export {
+  rangeCommand,
+  readRanges,
+  runRangeFields,
+  type RangeOptions,
+} from './presentation/run-ranges';
 
 /** MMTS trains: reports, disruptions and the live feed. */
 export const commuter: Feature = {
