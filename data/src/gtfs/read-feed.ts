@@ -9,7 +9,6 @@ import {
   openTable,
   readOptionalTable,
   readTable,
-  tidy,
   type Folder,
   type Location,
   type Row,
@@ -53,19 +52,6 @@ function trainNoOf(trip: Row<typeof TRIP_COLUMNS>): string {
   );
 }
 
-/** Reads ids as `cell.id` does, but each spelling only once: they recur often. */
-function idReader(): (written?: string) => string {
-  const ids = new Map<string | undefined, string>();
-  return (written) => {
-    let id = ids.get(written);
-    if (id === undefined) {
-      id = v.parse(cell.id, tidy(written));
-      ids.set(written, id);
-    }
-    return id;
-  };
-}
-
 /** A run is known by its number and date, so a number cannot repeat in a day. */
 function refuseIntervals(feed: Folder, trips: readonly FeedTrip[]): void {
   const rows = readOptionalTable(feed('frequencies.txt'), { trip_id: cell.id });
@@ -94,20 +80,23 @@ export function readFeed(
     (trip) => trip.trip_id,
   );
 
-  const idOf = idReader();
-  const { rows, check } = openTable(feed('stop_times.txt'), STOP_TIME_COLUMNS);
-  const stopTimes = groupRows(rows, ({ cells: [tripId] }) => idOf(tripId));
+  const { rows, column, check } = openTable(
+    feed('stop_times.txt'),
+    STOP_TIME_COLUMNS,
+  );
+  const stopTimes = groupRows(rows, column('trip_id'));
   for (const [tripId, [first]] of stopTimes) {
     if (!listed.has(tripId))
       follow(check(first), 'trip_id', listed, 'trips.txt');
   }
 
+  const stopIdOf = column('stop_id');
   const trips: FeedTrip[] = [];
   const elsewhere: string[] = [];
   for (const trip of listed.values()) {
     const calls = follow(trip, 'trip_id', stopTimes, 'stop_times.txt');
     const away = calls.filter(
-      ({ cells: [, stopId] }) => stops.get(idOf(stopId))?.isOurs === false,
+      (call) => stops.get(stopIdOf(call))?.isOurs === false,
     );
     if (away.length > calls.length / 2) {
       elsewhere.push(trip.trip_id);

@@ -1,6 +1,6 @@
 export * as cell from './cells';
 export * from './data-error';
 export * from './folder';
-export { formatTable, tidy } from './grid';
+export { formatTable } from './grid';
 export * from './read-table';
 export * from './rows';

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { columnReader } from './column';
 import { DataError, type Location } from './data-error';
 import type { TableFile } from './folder';
 import { readGrid, tidy, type GridRow } from './grid';
@@ -10,29 +11,12 @@ export type Row<Columns extends v.ObjectEntries> = v.InferOutput<
 
 /** A table whose rows are checked only as they are wanted. */
 interface OpenTable<Columns extends v.ObjectEntries> {
-  /** Their cells are as written, in the order of the columns asked for. */
   rows: GridRow[];
+  /** Gives a reader that checks just one cell of a row. */
+  column: <Name extends keyof Columns & string>(
+    name: Name,
+  ) => (row: GridRow) => v.InferOutput<Columns[Name]>;
   check: (row: GridRow) => Row<Columns>;
-}
-
-const LONGEST_CELL = 300;
-
-const DAMAGE = [
-  [/\uFFFD/, 'is not Unicode: save the table as "CSV UTF-8"'],
-  [/\p{Cc}/u, 'holds a control character'],
-  [/^#(N\/A|[A-Z/0]+[!?])$/, "is a spreadsheet's error"],
-  [RegExp(`^.{${LONGEST_CELL}}.`), `is over ${LONGEST_CELL} characters long`],
-] as const;
-
-function cellError(
-  at: Location,
-  column: string,
-  value: string | undefined,
-  cause: string,
-): DataError {
-  if (!value) return new DataError(at, `${column} is empty`);
-  const quoted = JSON.stringify(value.replace(/(?<=^.{40}).+/u, '…'));
-  return new DataError(at, `${column} ${quoted} ${cause}`);
 }
 
 function placesOf(
@@ -75,25 +59,20 @@ export function openTable<Columns extends v.ObjectEntries>(
     rows.push({ line, cells: places.map((place) => cells[place] ?? '') });
   });
 
-  const schema = v.object(columns);
-  function check({ line, cells }: GridRow): Row<Columns> {
-    const at = { file, line };
-    const values: Partial<Record<string, string>> = {};
-    for (const [index, name] of names.entries()) {
-      const value = tidy(cells[index]);
-      const [, cause] = DAMAGE.find(([sign]) => sign.test(value)) ?? [];
-      if (cause) throw cellError(at, name, value, cause);
-      values[name] = value || undefined;
-    }
-
-    const result = v.safeParse(schema, values, { abortEarly: true });
-    if (result.success) return { ...result.output, at };
-    const [issue] = result.issues;
-    const name = String(issue.path?.[0].key);
-    throw cellError(at, name, values[name], issue.message);
+  function column(name: string): (row: GridRow) => unknown {
+    const place = names.indexOf(name);
+    const read = columnReader(file, name, columns[name] as v.GenericSchema);
+    return ({ line, cells }) => read(cells[place] ?? '', line);
   }
 
-  return { rows, check };
+  const readers = names.map((name) => ({ name, read: column(name) }));
+  function check(row: GridRow): Row<Columns> {
+    const values: Record<string, unknown> = { at: { file, line: row.line } };
+    for (const { name, read } of readers) values[name] = read(row);
+    return values as Row<Columns>;
+  }
+
+  return { rows, column, check };
 }
 
 /**

@@ -18,6 +18,8 @@ async function loadDay(db: Database, date: ServiceDate): Promise<Day> {
   return dayOf(reportedRuns(rows));
 }
 
+const namesOf = (days: Map<string, Day>): string => [...days.keys()].join();
+
 /**
  * The days that predictions rest on, newest first, each under a name for its
  * date and revision. Reports are only ever added or retracted, so counting both
@@ -41,7 +43,9 @@ export const historyView: View<Map<string, Day>> = {
       const name = `${date} ${revision}`;
       days.set(name, previous?.get(name) ?? (await loadDay(db, date)));
     }
-    return days;
+    // Predictions are kept for as long as the state is the same object.
+    const isSame = previous && namesOf(previous) === namesOf(days);
+    return isSame ? previous : days;
   },
 };
 

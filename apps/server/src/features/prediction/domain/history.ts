@@ -29,25 +29,18 @@ export interface Passage extends Stretch {
   endedAt: Instant;
 }
 
-interface LinkedVisit {
-  visit: Visit;
-  /** The same run's following visit. */
-  next: LinkedVisit | undefined;
-}
+/** A run's visits, in order. */
+type Run = readonly Visit[];
 
-/** The visits of one day's runs, by station. */
-export type Day = ReadonlyMap<StationId, readonly LinkedVisit[]>;
+/** For each station, the runs that visited it and its place in each. */
+export type Day = ReadonlyMap<StationId, ReadonlyMap<Run, number>>;
 
-/** Indexes a day's runs, each of which is its visits in order. */
-export function dayOf(runs: Iterable<readonly Visit[]>): Day {
-  const day = new Map<StationId, LinkedVisit[]>();
+export function dayOf(runs: readonly Run[]): Day {
+  const day = new Map<StationId, Map<Run, number>>();
   for (const run of runs) {
-    let next: LinkedVisit | undefined;
-    for (const visit of run.toReversed()) {
-      next = { visit, next };
-      const atStation = day.get(visit.stationId);
-      if (atStation) atStation.push(next);
-      else day.set(visit.stationId, [next]);
+    for (const [place, { stationId }] of run.entries()) {
+      const places = day.get(stationId) ?? new Map<Run, number>();
+      day.set(stationId, places.set(run, place));
     }
   }
   return day;
@@ -70,10 +63,12 @@ export function passageBetween(from: Visit, to: Visit): Passage {
 /** How each of a day's trains fared between two stations. */
 export function passagesOn(day: Day, { fromId, toId }: StationPair): Passage[] {
   const passages: Passage[] = [];
-  for (const from of day.get(fromId) ?? []) {
-    let to = from.next;
-    while (to && to.visit.stationId !== toId) to = to.next;
-    if (to) passages.push(passageBetween(from.visit, to.visit));
-  }
+  const endPlaces = day.get(toId);
+  day.get(fromId)?.forEach((start, run) => {
+    const end = endPlaces?.get(run) ?? start;
+    const from = run[start];
+    const to = run[end];
+    if (end > start && from && to) passages.push(passageBetween(from, to));
+  });
   return passages;
 }

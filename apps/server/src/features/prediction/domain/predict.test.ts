@@ -20,7 +20,7 @@ function aRun(leftLate, cameLate, { ago = DAY, allowed = 15 } = {}) {
   ];
 }
 
-const times = (count, run) => Array(count).fill(run);
+const times = (length, run) => Array.from({ length }, () => [...run]);
 
 function lateAtB(leftLate, ...days) {
   const stretch = {
