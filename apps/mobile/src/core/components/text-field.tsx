@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
-import { useState } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { scriptOf, textStyle } from '../theme/text-style';
 import { radius, space, TOUCH_SIZE } from '../theme/tokens';
 import { themedStyles, useColors } from '../theme/use-colors';
 import { Row } from './layout';
+
+// Focused before its dialog is up, a field gets no keyboard on Android, and a
+// browser loses the button that the focus should go back to.
+const FOCUS_DELAY = 100;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -18,6 +21,7 @@ export function TextField({
   label,
   leading,
   trailing,
+  autoFocus,
   ...props
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
@@ -29,10 +33,18 @@ export function TextField({
     'body',
   );
 
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timer = setTimeout(() => input.current?.focus(), FOCUS_DELAY);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
+
   return (
     <Row gap="none" style={[styles.field, isFocused && styles.focused]}>
       {leading}
       <TextInput
+        ref={input}
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.muted}
