@@ -19,6 +19,9 @@ if (
 
 const names = { en: name, ...name_localized };
 
+// Without one, Android draws the app's own map in place of Google's.
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+
 const config: ExpoConfig = {
   name,
   description,
@@ -59,7 +62,9 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
+  extra: { hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey) },
   plugins: [
+    ['react-native-maps', { androidGoogleMapsApiKey }],
     ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
     ['expo-localization', { supportedLocales: Object.keys(names) }],
     [

@@ -5,11 +5,8 @@ import { useIsInView } from '../navigation/use-is-in-view';
 import { useServices } from '../services';
 import { correctedClock } from './corrected-clock';
 
-/**
- * The time, for drawing a screen. It moves on only when that could show: as
- * the minute turns, or as one of the given timestamps goes out of date.
- */
-export function useNow(stamps: readonly Instant[] = []): Instant {
+/** Reads the clock each second, and renders when the reading changes. */
+function useClock(read: (now: Instant) => Instant): Instant {
   const clock = correctedClock(useServices());
   const isInView = useIsInView();
 
@@ -21,8 +18,20 @@ export function useNow(stamps: readonly Instant[] = []): Instant {
     [isInView],
   );
 
-  return useSyncExternalStore(watchSeconds, () => {
-    const now = clock.now();
+  return useSyncExternalStore(watchSeconds, () => read(clock.now()));
+}
+
+/** The time to the second, for what moves. */
+export function useSecondHand(): Instant {
+  return useClock((now) => now - (now % SECOND));
+}
+
+/**
+ * The time, for drawing a screen. It moves on only when that could show: as
+ * the minute turns, or as one of the given timestamps goes out of date.
+ */
+export function useNow(stamps: readonly Instant[] = []): Instant {
+  return useClock((now) => {
     const turns = stamps.flatMap(freshnessTurns).filter((turn) => turn <= now);
     return Math.max(now - (now % MINUTE), ...turns);
   });

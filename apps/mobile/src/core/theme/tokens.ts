@@ -24,6 +24,7 @@ export const typeScale = {
   body: [17, 22],
   detail: [15, 20],
   caption: [13, 18],
+  mapLabel: [11.5, 14],
 } as const;
 
 export const TOUCH_SIZE = 44;
@@ -58,6 +59,17 @@ const light = {
   cyan: '#00879E',
   violet: '#7E6BE8',
   slate: '#546E7A',
+
+  land: '#F7F6F1',
+  water: '#C5E1E8',
+  onWater: '#2C5C69',
+  /** How soon a station can be reached, in minutes. */
+  within15: '#27B36A',
+  within30: '#AEDB4B',
+  within60: '#FFD43B',
+  within120: '#F7863A',
+  beyondReach: '#E4E3E8',
+  onReach: '#111111',
 };
 
 export type Colors = typeof light;
@@ -90,6 +102,16 @@ const dark: Colors = {
   cyan: '#46CDE3',
   violet: '#C0B4FF',
   slate: '#9DB2BD',
+
+  land: '#191B20',
+  water: '#1B3A48',
+  onWater: '#9CC9D8',
+  within15: '#27B36A',
+  within30: '#AEDB4B',
+  within60: '#FFD43B',
+  within120: '#F7863A',
+  beyondReach: '#85858F',
+  onReach: '#111111',
 };
 
 export const palettes = { light, dark };

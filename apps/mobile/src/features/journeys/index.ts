@@ -1,4 +1,9 @@
-export { nextJourneys, outlookFor, type Outlook } from './domain/outlook';
-export { sensibleJourneys } from './domain/sensible-journeys';
+export {
+  isToCome,
+  nextJourneys,
+  outlookFor,
+  type Outlook,
+} from './domain/outlook';
+export { plannerFor, sensibleJourneys } from './domain/sensible-journeys';
 export { ChangeOverBanner } from './presentation/change-over-banner';
 export { ConnectionCard } from './presentation/connection-card';

@@ -1,5 +1,11 @@
 export { RideRow } from './presentation/ride-row';
-export { liveStatus, runningDays, runStatus } from './presentation/run-phrases';
+export {
+  direction,
+  liveStatus,
+  runningDays,
+  runStatus,
+  whereabouts,
+} from './presentation/run-phrases';
 export { StopTimeline } from './presentation/stop-timeline/stop-timeline';
 export { TrainRow } from './presentation/train-row';
 export { OldTimetableBanner, TrainsBanner } from './presentation/trains-banner';

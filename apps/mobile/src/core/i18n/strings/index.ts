@@ -4,6 +4,7 @@ import { limits, sources, topics } from './credits';
 import { fares } from './fares';
 import { home } from './home';
 import { journeys, live } from './journeys';
+import { map } from './map';
 import { nearest } from './nearest';
 import { routes } from './routes';
 import { saved, settings } from './settings';
@@ -23,6 +24,7 @@ export const strings = {
   journeys,
   limits,
   live,
+  map,
   nearest,
   privacy,
   routes,

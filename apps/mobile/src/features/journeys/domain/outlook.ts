@@ -64,6 +64,11 @@ function sectionOf(ride: Ride, now: Instant): keyof Outlook | undefined {
   return mayYetCome || canBeCaught(ride, now) ? 'later' : undefined;
 }
 
+/** Whether a list of what is coming should hold a ride. */
+export function isToCome(ride: Ride, now: Instant): boolean {
+  return !isGone(ride) && sectionOf(ride, now) !== undefined;
+}
+
 function outlookIn(
   window: TimeWindow,
   runsDuring: RunsDuring,
@@ -72,7 +77,7 @@ function outlookIn(
   const now = window.start;
   const runs = runsDuring(window);
   const rides = ridesBetween(runs, pair)
-    .filter((ride) => !isGone(ride))
+    .filter((ride) => isToCome(ride, now))
     .sort(byTime);
   const section = (name: keyof Outlook): Ride[] =>
     rides.filter((ride) => sectionOf(ride, now) === name);

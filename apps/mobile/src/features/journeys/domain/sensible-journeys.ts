@@ -6,7 +6,7 @@ import { oncePer } from '@/core/once-per';
 
 const LONGEST_SENSIBLE_WAIT_MIN = 120;
 
-const plannerFor = oncePer(createPlanner);
+export const plannerFor = oncePer(createPlanner);
 
 /**
  * The best journeys that leave in a window. One that means hours on a platform

@@ -12,11 +12,20 @@ interface Props {
   now: Instant;
   /** The rider's stations, which are marked. */
   pair?: Partial<StationPair>;
+  /** Starts where the train is, for a view that has little room. */
+  skipsPassed?: boolean;
 }
 
 /** A run stop by stop, down a dotted line. */
-export function StopTimeline({ run, now, pair = {} }: Props): ReactNode {
-  const stops = stopsOf(run, pair.toId);
+export function StopTimeline({
+  run,
+  now,
+  pair = {},
+  skipsPassed,
+}: Props): ReactNode {
+  const stops = stopsOf(run, pair.toId).filter(
+    ({ progress }) => !skipsPassed || progress !== 'passed',
+  );
   return (
     <View>
       {stops.map((stop, index) => {

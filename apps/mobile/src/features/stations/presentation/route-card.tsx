@@ -1,4 +1,3 @@
-import { network } from '@jodi/railway/bundled/network';
 import type { Route } from '@jodi/railway/network';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -15,18 +14,22 @@ import { useLocale } from '@/core/i18n/locale';
 import { line, sentence } from '@/core/i18n/phrases';
 import { space } from '@/core/theme/tokens';
 import { useReducedMotion } from '@/core/theme/use-reduced-motion';
-import { routeColor } from '@/features/stations';
-import { directionsOf } from '../domain/directions';
-import { DirectionTrains } from './direction-trains';
-import { RouteStations } from './route-stations';
+import { routeColor } from './route-color';
 
 interface Props {
   route: Route;
+  startsOpen?: boolean;
+  children: ReactNode;
 }
 
-export function RouteCard({ route }: Props): ReactNode {
+/** A route's name and size, which opens to show more. */
+export function RouteCard({
+  route,
+  startsOpen = false,
+  children,
+}: Props): ReactNode {
   const { t, local } = useLocale();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(startsOpen);
   const name = local(route.names);
   const size = line(
     t('routes.stationCount', { number: route.stationIds.length }),
@@ -57,10 +60,7 @@ export function RouteCard({ route }: Props): ReactNode {
         duration={useReducedMotion() ? 0 : 200}
       >
         <View aria-hidden={!isOpen} style={styles.details}>
-          <RouteStations route={route} />
-          {directionsOf(route, network.trips).map((direction) => (
-            <DirectionTrains key={direction.trips[0]?.trainNo} {...direction} />
-          ))}
+          {children}
         </View>
       </Collapsible>
     </Card>

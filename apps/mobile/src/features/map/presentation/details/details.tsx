@@ -1,0 +1,45 @@
+import { network } from '@jodi/railway/bundled/network';
+import { runKey, type Run } from '@jodi/railway/runs';
+import type { ReactNode } from 'react';
+import type { Trains } from '@/features/trains';
+import type { Selection } from '../map-screen/use-selection';
+import { StationPage } from './station-page';
+import { TrainPage } from './train-page';
+
+interface Props {
+  selection: Selection;
+  trains: Trains;
+  runs: readonly Run[];
+}
+
+/** Goes from a station's departures to one train's stops, and back. */
+export function Details({ selection, trains, runs }: Props): ReactNode {
+  const { highlight, choose, closeDetails } = selection;
+  const { stationId, run } = highlight;
+  const station = network.station(stationId ?? '');
+
+  if (run) {
+    return (
+      <TrainPage
+        key={runKey(run)}
+        run={run}
+        fromId={stationId}
+        trains={trains}
+        onBack={station && (() => choose({ stationId: station.id }))}
+        onClose={closeDetails}
+      />
+    );
+  }
+  return (
+    station && (
+      <StationPage
+        key={station.id}
+        station={station}
+        trains={trains}
+        runs={runs}
+        onChoose={choose}
+        onClose={closeDetails}
+      />
+    )
+  );
+}

@@ -1,0 +1,43 @@
+import type { StationId } from '@jodi/railway/network';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '@/core/components/layout';
+import { Text } from '@/core/components/text';
+import { useLocale } from '@/core/i18n/locale';
+import { radius, space } from '@/core/theme/tokens';
+import { useColors } from '@/core/theme/use-colors';
+import { routeColor } from '@/features/stations';
+import { routesAt } from '../../domain/lanes';
+
+interface Props {
+  stationId: StationId;
+}
+
+/** A station's routes, each beside a piece of its line. */
+export function RouteChips({ stationId }: Props): ReactNode {
+  const { t, local } = useLocale();
+  const colors = useColors();
+  return (
+    <Row
+      wrap
+      gap="m"
+      role="list"
+      aria-label={t('screens.routes')}
+      style={styles.chips}
+    >
+      {routesAt(stationId).map(({ id, names }) => (
+        <Row key={id} gap="xs" role="listitem">
+          <View
+            style={[styles.swatch, { backgroundColor: colors[routeColor(id)] }]}
+          />
+          <Text size="caption">{local(names)}</Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 2, paddingHorizontal: 2 },
+  swatch: { width: space.m, height: space.xs, borderRadius: radius.round },
+});

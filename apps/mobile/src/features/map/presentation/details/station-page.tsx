@@ -1,0 +1,78 @@
+import type { Station } from '@jodi/railway/network';
+import { runKey, type Run } from '@jodi/railway/runs';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button } from '@/core/components/button';
+import { Note } from '@/core/components/note';
+import { Section } from '@/core/components/section';
+import { Text } from '@/core/components/text';
+import { useLocale } from '@/core/i18n/locale';
+import { line } from '@/core/i18n/phrases';
+import { isToCome } from '@/features/journeys';
+import { stationName } from '@/features/stations';
+import { RideRow, type Trains } from '@/features/trains';
+import { eachWay, ridesFrom } from '../../domain/departures';
+import type { Choice } from '../../domain/scene';
+import { Page, type PageActions } from './page';
+import { RouteChips } from './route-chips';
+
+interface Props extends PageActions {
+  station: Station;
+  trains: Trains;
+  runs: readonly Run[];
+  onChoose: (choice: Choice) => void;
+}
+
+export function StationPage({
+  station,
+  trains,
+  runs,
+  onChoose,
+  ...actions
+}: Props): ReactNode {
+  const locale = useLocale();
+  const { t, local } = locale;
+  const ways = eachWay(
+    ridesFrom(runs, station.id).filter((ride) => isToCome(ride, trains.now)),
+  );
+
+  return (
+    <Page
+      {...actions}
+      title={local(station.names)}
+      subtitle={
+        <Text size="caption" color="muted">
+          {line(
+            station.code,
+            station.hasTicketMachine && t('map.ticketMachine'),
+          )}
+        </Text>
+      }
+    >
+      <RouteChips stationId={station.id} />
+      <Button
+        look="filled"
+        label={t('map.setAsFrom')}
+        onPress={() =>
+          router.push({ pathname: '/live', params: { from: station.id } })
+        }
+      />
+      {ways.map(({ towardsId, rides }) => (
+        <Section
+          key={towardsId}
+          title={t('map.via', { station: stationName(locale, towardsId) })}
+        >
+          {rides.map((ride) => (
+            <RideRow
+              key={runKey(ride.run)}
+              ride={ride}
+              trains={trains}
+              onPress={() => onChoose(ride)}
+            />
+          ))}
+        </Section>
+      ))}
+      {ways.length === 0 && <Note text={t('map.noTrains')} />}
+    </Page>
+  );
+}

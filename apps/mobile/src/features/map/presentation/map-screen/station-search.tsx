@@ -1,0 +1,86 @@
+import type { Station } from '@jodi/railway/network';
+import { useState, type ReactNode } from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
+import { ListRow } from '@/core/components/list-row';
+import { Note } from '@/core/components/note';
+import { SearchField } from '@/core/components/search-field';
+import { Text } from '@/core/components/text';
+import { useLocale } from '@/core/i18n/locale';
+import { sentence } from '@/core/i18n/phrases';
+import { MenuButton } from '@/core/navigation/menu-button';
+import { space } from '@/core/theme/tokens';
+import { findStations } from '@/features/station-picker';
+import type { Choice } from '../../domain/scene';
+import { Floating } from './floating';
+
+interface Props {
+  /** Shown at the field's end while nothing is typed. */
+  tool: ReactNode;
+  onChoose: (choice: Choice) => void;
+}
+
+const MOST_MATCHES = 5;
+const ABOVE_KEYBOARD = 0.35;
+
+export function StationSearch({ tool, onChoose }: Props): ReactNode {
+  const { t, local } = useLocale();
+  const { height } = useWindowDimensions();
+  const [query, setQuery] = useState('');
+  const matches = findStations(query).slice(0, MOST_MATCHES);
+
+  function choose(station: Station | undefined): void {
+    if (!station) return;
+    Keyboard.dismiss();
+    setQuery('');
+    onChoose({ stationId: station.id });
+  }
+
+  return (
+    <Floating>
+      <SearchField
+        label={t('map.findStation')}
+        value={query}
+        leading={<MenuButton />}
+        {...(query === '' && { trailing: tool })}
+        onFocus={() => void findStations.prepare()}
+        onChangeText={setQuery}
+        onSubmitEditing={({ nativeEvent }) =>
+          choose(findStations(nativeEvent.text)[0])
+        }
+      />
+      {query.trim() !== '' && (
+        <ScrollView
+          style={{ maxHeight: height * ABOVE_KEYBOARD }}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.matches}
+        >
+          {matches.map((station) => (
+            <ListRow
+              key={station.id}
+              sentence={sentence(local(station.names), station.code)}
+              trailing={
+                <Text size="caption" color="muted">
+                  {station.code}
+                </Text>
+              }
+              hasDivider={station !== matches.at(-1)}
+              onPress={() => choose(station)}
+            >
+              <Text>{local(station.names)}</Text>
+            </ListRow>
+          ))}
+          {matches.length === 0 && <Note text={t('stations.noMatch')} />}
+        </ScrollView>
+      )}
+    </Floating>
+  );
+}
+
+const styles = StyleSheet.create({
+  matches: { paddingHorizontal: space.l, paddingVertical: space.xs },
+});

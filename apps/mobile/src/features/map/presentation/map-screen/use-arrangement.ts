@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent, ViewStyle } from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { space } from '@/core/theme/tokens';
+import { useIsCramped } from '@/core/theme/use-is-cramped';
+import type { Margins } from '../../domain/camera';
+import type { Size } from '../../domain/plane';
+
+interface Arrangement {
+  size: Size;
+  onLayout: (event: LayoutChangeEvent) => void;
+  /** Details stand in a side panel, rather than in a sheet. */
+  isWide: boolean;
+  sheetHeight: number;
+  hasRoomForLegend: boolean;
+  /** What the search field, the details and the legend hide of the map. */
+  covered: Margins;
+  /** For the controls at either end of the screen. */
+  padding: Record<'top' | 'bottom', ViewStyle>;
+}
+
+export const PANEL_WIDTH = 428;
+
+const WIDE_FROM = 900;
+const ROOMY_FROM = 520;
+const SEARCH_HEIGHT = 60;
+const LEGEND_HEIGHT = 68;
+
+export function useArrangement(hasDetails: boolean): Arrangement {
+  const [size, setSize] = useState<Size>(useSafeAreaFrame());
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const isWide = size.width >= WIDE_FROM;
+  const hasSheet = hasDetails && !isWide;
+  const isTight = useIsCramped() || size.height < ROOMY_FROM;
+  const sheetHeight = Math.round(size.height * (isTight ? 0.6 : 0.48));
+  const legendHeight = isTight ? 0 : LEGEND_HEIGHT;
+  const sides = { paddingLeft: left + space.l, paddingRight: right + space.l };
+  // Apple and Google require their logo, along the bottom edge, to stay in sight.
+  const floor = hasSheet ? sheetHeight + space.s : bottom + space.xxl;
+
+  return {
+    size,
+    onLayout: ({ nativeEvent: { layout } }) => {
+      // A browser measures a screen that another hides as nothing.
+      if (layout.width > 0) setSize(layout);
+    },
+    isWide,
+    sheetHeight,
+    hasRoomForLegend: !hasSheet || legendHeight > 0,
+    covered: isWide
+      ? { top: 0, bottom: 0, left: PANEL_WIDTH }
+      : {
+          top: top + SEARCH_HEIGHT,
+          bottom: sheetHeight + legendHeight,
+          left: 0,
+        },
+    padding: {
+      top: { ...sides, paddingTop: top + space.m },
+      bottom: { ...sides, paddingBottom: floor },
+    },
+  };
+}

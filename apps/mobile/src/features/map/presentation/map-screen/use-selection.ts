@@ -1,0 +1,50 @@
+import { network } from '@jodi/railway/bundled/network';
+import type { StationId } from '@jodi/railway/network';
+import { runKey, type Run } from '@jodi/railway/runs';
+import type { Instant } from '@jodi/railway/time';
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { useLinkCode } from '@/core/navigation/use-link-param';
+import { plannerFor } from '@/features/journeys';
+import { reachFrom } from '../../domain/reach';
+import type { Choice, Highlight } from '../../domain/scene';
+
+export interface Selection {
+  highlight: Highlight;
+  /** A station stays chosen when its sheet closes, to explore its reach. */
+  hasDetails: boolean;
+  choose: (choice: Choice) => void;
+  closeDetails: () => void;
+  clear: () => void;
+}
+
+interface Details {
+  runKey?: string;
+  /** The station whose sheet the rider closed. A link to another opens anew. */
+  closedId?: StationId;
+}
+
+/** The chosen station, which lives in the link, and the chosen train. */
+export function useSelection(runs: readonly Run[], now: Instant): Selection {
+  const stationId = network.station(useLinkCode('station') ?? '')?.id;
+  const [details, setDetails] = useState<Details>({});
+  const run = runs.find((each) => runKey(each) === details.runKey);
+
+  return useMemo(() => {
+    const reach =
+      stationId && !run
+        ? reachFrom(plannerFor(runs), stationId, now)
+        : undefined;
+    return {
+      highlight: { stationId, reach, run },
+      hasDetails: Boolean(run ?? (stationId && stationId !== details.closedId)),
+      choose(choice) {
+        if ('stationId' in choice)
+          router.setParams({ station: choice.stationId });
+        setDetails('run' in choice ? { runKey: runKey(choice.run) } : {});
+      },
+      closeDetails: () => setDetails({ closedId: stationId }),
+      clear: () => router.setParams({ station: undefined }),
+    };
+  }, [details, now, run, runs, stationId]);
+}
