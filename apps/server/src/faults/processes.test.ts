@@ -17,7 +17,8 @@ const run = (args, options?) =>
 
 // These tests run the release itself, away from the checkout and its packages.
 const release = await mkdtemp(join(tmpdir(), 'jodi-release-'));
-await run([join(import.meta.dirname, '../../build.js'), release]);
+const build = join(import.meta.dirname, '../../build.ts');
+await run(['--import=tsx', build, release]);
 await writeFile(
   join(release, '.env'),
   'PUBLIC_HOST=127.0.0.1\nPORT=0\nOPERATOR_PORT=0\n',

@@ -1,10 +1,7 @@
-import { build } from 'esbuild';
+import type { BuildOptions } from 'esbuild';
 
-// Each file holds all that it needs, so it runs wherever it is copied.
-await build({
-  absWorkingDir: import.meta.dirname,
-  entryPoints: ['src/main.ts', 'src/ops.ts'],
-  outdir: process.argv[2] ?? 'dist',
+/** Each file holds all that it needs, so it runs wherever it is copied. */
+export const BUNDLING: BuildOptions = {
   bundle: true,
   platform: 'node',
   target: 'node20',
@@ -13,4 +10,4 @@ await build({
   banner: {
     js: "import { createRequire } from 'node:module';\nconst require = createRequire(import.meta.url);",
   },
-});
+};
