@@ -4,6 +4,7 @@ import { commuter } from './features/commuter';
 import { keys } from './features/keys';
 import { prediction } from './features/prediction';
 import { realtimeFeed } from './features/realtime-feed';
+import { status } from './features/status';
 import { terminal } from './features/terminal';
 import { trackers } from './features/trackers';
 
@@ -17,4 +18,5 @@ export const features: readonly Feature[] = [
   realtimeFeed,
   terminal,
   articles,
+  status,
 ];

@@ -14,7 +14,7 @@ export { liveRuns } from './data/live-runs';
 export { markHeard } from './data/position-store';
 export { recordReports } from './data/report-store';
 export type { Disruption } from './domain/disruption';
-export type { LiveRun } from './domain/live-run';
+export { liveRun, type LiveRun } from './domain/live-run';
 export { planRun, type FindPlan, type Plan } from './domain/plan';
 export type { Report } from './domain/report';
 export { datesIn, describeDates, type RunRange } from './domain/run-range';

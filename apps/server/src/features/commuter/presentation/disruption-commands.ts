@@ -1,13 +1,17 @@
 import type { Command } from 'commander';
 import * as v from 'valibot';
-import { formatTable, readDate, type Ops } from '../../../core';
+import { formatTable, type Ops } from '../../../core';
 import { KINDS } from '../domain/disruption';
 import { disruptionsSchema } from './disruption-routes';
+import {
+  rangeCommand,
+  readRanges,
+  splitList,
+  type RangeOptions,
+} from './run-ranges';
 import { readStop } from './typed-stop';
 
-interface Options {
-  date?: string;
-  until?: string;
+interface Options extends RangeOptions {
   only?: string;
 }
 
@@ -20,32 +24,17 @@ function tabulate(answer: unknown, heading: string): string {
     : 'There are no disruptions.';
 }
 
-// A list pasted from a railway notice has commas in it.
-const splitList = (words: string[]): string[] =>
-  words.join().match(/[^\s,]+/g) ?? words;
-
 export function addDisruptionCommands(program: Command, ops: Ops): void {
-  const command = (usage: string, does: string, examples: string[]): Command =>
-    program
-      .command(usage)
-      .description(does)
-      .option('--date <date>', 'today, tomorrow, friday or 2027-01-13')
-      .option('--until <date>', 'the last day of a range')
-      .addHelpText('after', ['\nExamples:', ...examples].join('\n  ops '));
+  const command = rangeCommand.bind(undefined, program);
 
   async function send(
     path: '/disruptions' | '/disruptions/undo',
     trains: string[],
-    { date, until }: Options,
+    options: Options,
     fields: object,
   ): Promise<void> {
-    const now = await ops.now();
-    const rows = splitList(trains).map((trainNo) => ({
-      trainNo,
-      serviceDate: date && readDate(date, now),
-      until: until && readDate(until, now),
-      ...fields,
-    }));
+    const ranges = readRanges(trains, options, await ops.now());
+    const rows = ranges.map((range) => ({ ...range, ...fields }));
     const heading = path === '/disruptions' ? 'Announced' : 'Undone';
     ops.print(tabulate(await ops.call('POST', path, rows), heading));
   }

@@ -5,10 +5,11 @@ import {
   serviceTimeSchema,
 } from '@jodi/railway/wire';
 import * as v from 'valibot';
-import { operatorRoute, stationIdSchema, trainNoSchema } from '../../../core';
+import { operatorRoute, stationIdSchema } from '../../../core';
 import { announce, withdraw } from '../data/announce';
 import { listDisruptions } from '../data/disruption-store';
 import { describeChange, KINDS, type Disruption } from '../domain/disruption';
+import { runRangeFields } from './run-ranges';
 
 const MOST_IN_A_BATCH = 200;
 const LATEST_START_MIN = 720;
@@ -19,22 +20,16 @@ const stopSchema = v.strictObject({
   dep: serviceTimeSchema,
 });
 
-const range = {
-  trainNo: trainNoSchema,
-  serviceDate: v.optional(serviceDateSchema),
-  until: v.optional(serviceDateSchema),
-};
-
 const announcementSchema = v.pipe(
   v.variant('kind', [
-    v.strictObject({ ...range, kind: v.literal('cancelled') }),
+    v.strictObject({ ...runRangeFields, kind: v.literal('cancelled') }),
     v.strictObject({
-      ...range,
+      ...runRangeFields,
       kind: v.picklist(['ends-at', 'starts-at']),
       stationId: stationIdSchema,
     }),
     v.strictObject({
-      ...range,
+      ...runRangeFields,
       kind: v.literal('late-start'),
       delayMin: v.pipe(
         v.number(),
@@ -44,7 +39,7 @@ const announcementSchema = v.pipe(
       ),
     }),
     v.strictObject({
-      ...range,
+      ...runRangeFields,
       kind: v.literal('special'),
       stops: v.pipe(v.array(stopSchema), v.minLength(2, 'must be two or more')),
     }),
@@ -58,7 +53,7 @@ const announcementSchema = v.pipe(
 );
 
 const withdrawalSchema = v.strictObject({
-  ...range,
+  ...runRangeFields,
   kind: v.optional(v.picklist(KINDS)),
 });
 
