@@ -30,6 +30,8 @@ Examples:
   ops status
   ops report 47188 departed htcy 18:16
   ops cancel 47188 47190 --date tomorrow
+  ops assign rake-12 47188 47167
+  ops terminal platform sc 12760 7
   ops help cancel
 
 Settings, from the environment or a .env file:
