@@ -1,5 +1,6 @@
 import { iso } from '@jodi/railway/test';
 import { expect, test } from 'vitest';
+import { withDatabase } from '../../core/database/with-database';
 import { aReport, aServer, report } from '../../test/builders';
 
 // 47188 has 12 minutes from James Street, at 18:38, to Secunderabad.
@@ -59,6 +60,22 @@ test('a retracted report is unlearned', async () => {
   });
 
   expect(await expectedToday(server)).toMatchObject(CARRIED_FORWARD);
+});
+
+test('a report that a tracker has retimed is learned anew', async () => {
+  const server = await aServer();
+  await reportRecoveries(server, ['2027-01-11', '2027-01-12']);
+
+  await withDatabase(server.databaseUrl, (db) =>
+    db
+      .updateTable('reports')
+      .set({ at: iso('2027-01-12 18:54') })
+      .where('at', '=', iso('2027-01-12 18:51'))
+      .execute(),
+  );
+  await report(server, TODAY);
+
+  expect(await expectedToday(server)).toMatchObject({ SC: iso('18:55') });
 });
 
 test('reports over four weeks old are not learned from', async () => {

@@ -1,7 +1,12 @@
-import { dateAt, DAY, type ServiceDate } from '@jodi/railway/time';
+import {
+  dateAt,
+  DAY,
+  type Instant,
+  type ServiceDate,
+} from '@jodi/railway/time';
 import { sql } from 'kysely';
 import type { ChangeContext, Database, View } from '../../../core';
-import { dayOf, type Day, type Timing } from '../domain/history';
+import { dayOf, type Day } from '../domain/history';
 import { COUNTS_AFTER, COUNTS_FOR } from '../domain/predict';
 import { reportedRuns, type TimedReport } from '../domain/reported-runs';
 
@@ -22,8 +27,8 @@ const namesOf = (days: Map<string, Day>): string => [...days.keys()].join();
 
 /**
  * The days that predictions rest on, newest first, each under a name for its
- * date and revision. Reports are only ever added or retracted, so counting both
- * shows which days have to be read again.
+ * date and revision. Adding, retracting or retiming a report changes the
+ * revision, which shows the days that have to be read again.
  */
 export const historyView: View<Map<string, Day>> = {
   name: 'history',
@@ -31,9 +36,10 @@ export const historyView: View<Map<string, Day>> = {
     // A run can be reported up to two days after its service date.
     const first = dateAt(clock() - COUNTS_FOR - 2 * DAY);
     const { rows } = await sql<{ date: ServiceDate; revision: string }>`
-      select service_date as date, count(*) + count(retracted_at) as revision
+      select service_date as date,
+        concat_ws(' ', count(*), sum(at - scheduled_at), max(received_at)) as revision
       from reports
-      where service_date >= ${first}
+      where service_date >= ${first} and retracted_at is null
       group by service_date
       order by service_date desc
     `.execute(db);
@@ -55,7 +61,7 @@ export const historyView: View<Map<string, Day>> = {
  */
 export function learnFrom(
   { clock, changed }: ChangeContext,
-  reports: readonly Timing[],
+  reports: readonly { at: Instant }[],
 ): void {
   const promptSince = clock() - COUNTS_AFTER / 2;
   if (reports.some(({ at }) => at < promptSince)) changed(historyView);

@@ -1,4 +1,4 @@
-export interface Vote {
+interface Vote {
   value: number;
   weight: number;
 }

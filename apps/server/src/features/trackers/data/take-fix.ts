@@ -3,6 +3,7 @@ import { dateAt, HOUR, type Instant } from '@jodi/railway/time';
 import { sql } from 'kysely';
 import type { ChangeContext } from '../../../core';
 import { markHeard, recordReports } from '../../commuter';
+import { learnFrom } from '../../prediction';
 import { dutyOf } from '../domain/duty';
 import type { Fix } from '../domain/fix';
 import { matchFix, type Match } from '../domain/match';
@@ -40,6 +41,7 @@ async function report(
       .where('retractedAt', 'is', null)
       .execute();
   }
+  learnFrom(context, outdated);
   await recordReports(context, fresh);
 }
 
