@@ -18,6 +18,8 @@ const LIKELY_TEXT: [RegExp, string[]][] = [
   [/date$|^until$/i, ['2027-01-13', '2027-01-14']],
   [/^(arr|dep)$/, ['21:00', '21:30', '00:10']],
   [/^at$|At$|time|arriv|depart/i, [iso('17:58'), iso('18:01')]],
+  [/^lat$/, ['17.4829']],
+  [/^lon$/, ['78.3168']],
   [/^kind$/, ['info']],
   [/^routeId$/, ['FM-LPI']],
 ];
