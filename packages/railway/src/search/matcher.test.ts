@@ -1,4 +1,4 @@
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createMatcher } from './matcher';
 
 const TRAINS = ['12760 Charminar Express', '12723 Telangana Express'];
@@ -68,14 +68,20 @@ test('nothing is indexed before the first search', () => {
   expect(describe).not.toHaveBeenCalled();
 });
 
-test('a search while the index is being prepared misses nothing', async () => {
+test('a search while the index is half prepared misses nothing', async () => {
+  vi.useFakeTimers();
+  onTestFinished(() => void vi.useRealTimers());
   const stops = Array.from({ length: 100 }, (_, number) => `Stop ${number}`);
   const describe = vi.fn((name: string) => ({ names: [name] }));
+  vi.spyOn(performance, 'now').mockImplementation(() => describe.mock.calls.length);
   const match = createMatcher(stops, describe);
 
-  const prepared = match.prepare();
-  expect(match('stop')).toEqual(stops);
-  await prepared;
+  void match.prepare();
+  await vi.advanceTimersToNextTimerAsync();
+  expect(describe).toHaveBeenCalled();
+  expect(describe).not.toHaveBeenCalledWith('Stop 99');
 
+  expect(match('stop')).toEqual(stops);
+  await vi.runAllTimersAsync();
   expect(describe).toHaveBeenCalledTimes(stops.length);
 });

@@ -22,7 +22,7 @@ export interface Matcher<Item> {
 
 const MAX_QUERY_LENGTH = 80;
 const MAX_QUERY_WORDS = 8;
-const ITEMS_PER_TURN = 25;
+const MS_PER_TURN = 10;
 
 /** Costs nothing until it is first searched or prepared. */
 export function createMatcher<Item>(
@@ -36,27 +36,28 @@ export function createMatcher<Item>(
   }>();
   let indexed = 0;
 
-  function indexUpTo(count: number): void {
-    for (const item of items.slice(indexed, count)) {
+  function indexUntil(deadline: number): void {
+    for (const item of items.slice(indexed)) {
       const { names, code = '', weight = 0 } = describe(item);
       const entry = { item, weight, order: indexed++ };
       for (const name of new Set([...names, code.toLowerCase()])) {
         index.add(entry, name);
       }
+      if (performance.now() > deadline) return;
     }
   }
 
   async function prepare(): Promise<void> {
     while (indexed < items.length) {
       await new Promise((resume) => setTimeout(resume, 0));
-      indexUpTo(indexed + ITEMS_PER_TURN);
+      indexUntil(performance.now() + MS_PER_TURN);
     }
   }
 
   function match(query: string): Item[] {
     const words = wordsOf(query.trim().slice(0, MAX_QUERY_LENGTH));
     if (words.length === 0) return [];
-    indexUpTo(items.length);
+    indexUntil(Infinity);
 
     const costs = bestReading(index, words.slice(0, MAX_QUERY_WORDS));
     // Guesses show only where nothing matches much better.

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { startTransition, useOptimistic, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../i18n/locale';
 import { space } from '../theme/tokens';
@@ -10,8 +10,19 @@ import { TextField, type TextFieldProps } from './text-field';
 
 const LONGEST_QUERY = 80;
 
-export function SearchField(props: TextFieldProps): ReactNode {
+/**
+ * Shows each keystroke at once and reports it in a transition, so that results
+ * never hold up typing. `value` may trail the box; a submit event's text cannot.
+ */
+export function SearchField({ value, onChangeText, ...props }: TextFieldProps): ReactNode {
   const { t } = useLocale();
+  const [text, showText] = useOptimistic(value);
+  const change = (typed: string): void =>
+    startTransition(() => {
+      showText(typed);
+      onChangeText(typed);
+    });
+
   return (
     <TextField
       autoCapitalize="none"
@@ -25,16 +36,18 @@ export function SearchField(props: TextFieldProps): ReactNode {
         </View>
       }
       trailing={
-        props.value !== '' && (
+        text !== '' && (
           <IconButton
             icon={X}
             size={18}
             color="muted"
             label={t('common.clear')}
-            onPress={() => props.onChangeText('')}
+            onPress={() => change('')}
           />
         )
       }
+      value={text}
+      onChangeText={change}
       {...props}
     />
   );

@@ -61,7 +61,7 @@ test('the search key takes the first suggestion, and keeps the others on offer',
   await aPhone().open('/nearest');
   await type('amerpet');
 
-  fireEvent(box(), 'submitEditing');
+  fireEvent(box(), 'submitEditing', { nativeEvent: { text: 'amerpet' } });
   await wait();
 
   expect(stations()).toEqual(NEAR_AMEERPET);

@@ -17,7 +17,7 @@ export function NearestStationScreen(): ReactNode {
           label={t('nearest.search')}
           value={text}
           onChangeText={type}
-          onSubmitEditing={() => finish(text)}
+          onSubmitEditing={({ nativeEvent }) => finish(nativeEvent.text)}
         />
       </FixedBody>
       {/* Each place starts scrolled to the top. */}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useLinkParam } from '@/core/navigation/use-link-param';
 import { findLocalities, lookUp, type LookUp } from '../domain/look-up';
@@ -21,21 +21,16 @@ export function useLocalitySearch(): LocalitySearch {
 
   const [isIndexed, setIsIndexed] = useState(false);
   useEffect(() => {
-    void findLocalities.prepare().then(() => setIsIndexed(true));
+    void findLocalities.prepare().then(() => startTransition(() => setIsIndexed(true)));
   }, []);
 
-  // The result trails the box, so that no keystroke waits for it.
-  const searched = useDeferredValue(isIndexed ? box.text : linked);
-  const isFinished = searched === linked;
-  const result = useMemo(
-    () => lookUp(searched, { isFinished }),
-    [searched, isFinished],
-  );
+  // A search would build the rest of the index in one go, between two keys.
+  const searched = isIndexed ? box.text : linked;
 
   return {
     text: box.text,
-    result,
-    isWaiting: !isIndexed && box.text !== linked,
+    result: lookUp(searched, { isFinished: searched === linked }),
+    isWaiting: searched !== box.text,
     type: (text) => setBox({ linked, text }),
     finish(text) {
       Keyboard.dismiss();
