@@ -14,7 +14,11 @@ const LONGEST_QUERY = 80;
  * Shows each keystroke at once and reports it in a transition, so that results
  * never hold up typing. `value` may trail the box; a submit event's text cannot.
  */
-export function SearchField({ value, onChangeText, ...props }: TextFieldProps): ReactNode {
+export function SearchField({
+  value,
+  onChangeText,
+  ...props
+}: TextFieldProps): ReactNode {
   const { t } = useLocale();
   const [text, showText] = useOptimistic(value);
   const change = (typed: string): void =>

@@ -21,7 +21,9 @@ export function useLocalitySearch(): LocalitySearch {
 
   const [isIndexed, setIsIndexed] = useState(false);
   useEffect(() => {
-    void findLocalities.prepare().then(() => startTransition(() => setIsIndexed(true)));
+    void findLocalities
+      .prepare()
+      .then(() => startTransition(() => setIsIndexed(true)));
   }, []);
 
   // A search would build the rest of the index in one go, between two keys.

@@ -43,6 +43,12 @@ export function StationDropdown({
     void findStations.prepare();
   }, []);
 
+  function choose(id: StationId | undefined): void {
+    if (!id) return;
+    onClose();
+    onChange(id);
+  }
+
   const isBrowsing = query.trim() === '';
   const stations = isBrowsing ? network.stations : findStations(query);
   const options = stations.map(({ id, names, isCore }, index): Option => ({
@@ -53,10 +59,7 @@ export function StationDropdown({
         ? t(isCore ? 'stations.twinCities' : 'stations.outerLines')
         : undefined,
     isChosen: id === value,
-    choose() {
-      onClose();
-      onChange(id);
-    },
+    choose: () => choose(id),
   }));
 
   const header = (
@@ -72,7 +75,9 @@ export function StationDropdown({
         label={t('stations.search')}
         value={query}
         onChangeText={setQuery}
-        onSubmitEditing={isBrowsing ? undefined : options[0]?.choose}
+        onSubmitEditing={({ nativeEvent }) =>
+          choose(findStations(nativeEvent.text)[0]?.id)
+        }
       />
     </FixedBody>
   );
@@ -98,6 +103,7 @@ export function StationDropdown({
           role: 'group',
           initialNumToRender: 16,
           accessibilityLabel: label,
+          maxToRenderPerBatch: 4,
           CellRendererComponent: StationOption,
           ListEmptyComponent: (
             <EmptyState icon={SearchX} message={t('stations.noMatch')} />

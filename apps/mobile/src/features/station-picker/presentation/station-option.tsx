@@ -1,5 +1,5 @@
 import type { StationId } from '@jodi/railway/network';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type CellRendererProps } from 'react-native';
 import { SectionHeading } from '@/core/components/section-heading';
 import { Tappable } from '@/core/components/tappable';
@@ -16,11 +16,7 @@ export interface Option {
   choose: () => void;
 }
 
-/** Stands in for the dropdown's own row, which has no role and no heading. */
-export function StationOption({
-  item,
-  onLayout,
-}: CellRendererProps<Option>): ReactNode {
+function OptionRow({ item, onLayout }: CellRendererProps<Option>): ReactNode {
   const { id, name, heading, isChosen, choose } = item;
   return (
     <View onLayout={onLayout}>
@@ -40,6 +36,12 @@ export function StationOption({
     </View>
   );
 }
+
+/**
+ * Stands in for the dropdown's own row, which has no role and no heading. The
+ * list would otherwise draw every row again with each batch that it adds.
+ */
+export const StationOption = memo(OptionRow, (a, b) => a.item === b.item);
 
 const styles = StyleSheet.create({
   option: {
