@@ -33,8 +33,8 @@ test('acceptance 3: two trains are listed with their expected times, soonest fir
   await rider
     .sentences(/9000\d/)
     .toEqual([
-      expect.stringMatching(/^To Secunderabad, 18:04, .*90001/),
-      expect.stringMatching(/^To Secunderabad, 18:12, .*90002/),
+      expect.stringMatching(/^18:04, .*90001/),
+      expect.stringMatching(/^18:12, .*90002/),
     ]);
 });
 
@@ -47,7 +47,7 @@ test('acceptance 6: in Telugu, station names and statuses are in Telugu', async 
   await rider.open(LINK, '18:04');
   await page.getByRole('tab', { name: 'తెలుగు' }).click();
 
-  const row = rider.button(/4 ని\. ఆలస్యం, 47188, చందానగర్ దాటింది/);
+  const row = rider.button(/4 ని\. ఆలస్యం, .*47188, చందానగర్ దాటింది/);
   await expect(row).toBeVisible();
   await page.reload();
   await expect(row).toBeVisible();
@@ -63,19 +63,19 @@ test('acceptance 11: airplane mode keeps the cached list, under a banner, as it 
 }) => {
   site.rows[FEED] = [LATE_47188];
   await rider.open(LINK, '18:04');
-  await expect(rider.button(/4 min late, 47188/)).toBeVisible();
+  await expect(rider.button(/4 min late, .*47188/)).toBeVisible();
 
   await context.setOffline(true);
   await expect(page.getByText(/^Updated 18:0\d, offline$/)).toBeVisible();
   await page.clock.setSystemTime(india('18:08'));
-  await expect(rider.button(/In 7 min, 4 min late, 47188/)).toBeVisible();
+  await expect(rider.button(/In 7 min, 4 min late, .*47188/)).toBeVisible();
   await page.clock.setSystemTime(india('18:10'));
   await expect(
-    rider.button(/18:15, 4 min late, 47188.*may be outdated/),
+    rider.button(/18:15, 4 min late, .*47188.*may be outdated/),
   ).toBeVisible();
   await page.clock.setSystemTime(india('18:35'));
   await expect(
-    rider.button(/Scheduled, 47188, Last seen at Chandanagar, 18:04/),
+    rider.button(/Scheduled, .*47188, Last seen at Chandanagar, 18:04/),
   ).toBeVisible();
 
   await context.setOffline(false);
@@ -93,7 +93,7 @@ test('acceptance 11: a first load offline says that live data is unavailable, wi
 
   await expect(page.getByRole('alert')).toContainText('Live data unavailable');
   await expect(rider.button('Retry')).toBeVisible();
-  await expect(rider.button(/18:12, Scheduled, 47188/)).toBeVisible();
+  await expect(rider.button(/18:12, Scheduled, .*47188/)).toBeVisible();
 });
 
 test('an answer that never ends fails at 10 s, and the next poll works', async ({
@@ -111,7 +111,7 @@ test('an answer that never ends fails at 10 s, and the next poll works', async (
   await expect(page.getByRole('alert')).toContainText('Live data unavailable');
   site.answer = answer;
   await page.clock.fastForward('00:20');
-  await expect(rider.button(/4 min late, 47188/)).toBeVisible();
+  await expect(rider.button(/4 min late, .*47188/)).toBeVisible();
   await expect(page.getByRole('alert')).toBeHidden();
 });
 
@@ -131,14 +131,14 @@ test('a posted report reaches the row, whatever the phone takes the time to be, 
   await rider
     .sentences(/47188/)
     .toEqual([
-      'To Falaknuma, 18:15, In 11 min, 4 min late, 47188, Left Chandanagar, Arrives 18:54',
+      '18:15, In 11 min, 4 min late, To Falaknuma, 47188, Left Chandanagar, Arrives 18:54',
     ]);
 
   await rider.button(/47188/).focus();
   await depart('HFZ', '18:13');
   await page.clock.fastForward('00:30');
   await expect(
-    rider.button(/18:17, In 4 min, 6 min late, 47188, Left Hafeezpet/),
+    rider.button(/18:17, In 4 min, 6 min late, .*47188, Left Hafeezpet/),
   ).toBeFocused();
 
   await page.keyboard.press('Enter');
@@ -170,22 +170,22 @@ test("an operator's disruptions reach Live Status, the timetable and connections
   await rider
     .sentences(/07001|47227|47190|47217/)
     .toEqual([
-      'To Secunderabad, 18:30, Scheduled, 07001, Arrives 19:00',
-      'To Medchal, 18:42, Cancelled, 47227',
-      'To Falaknuma, 19:12, 20 min late, 47190, Late start, Arrives 19:45',
-      'To Secunderabad, 19:32, Scheduled, 47217, Arrives 20:05',
+      '18:30, Scheduled, To Secunderabad, 07001, Arrives 19:00',
+      '18:42, Cancelled, To Medchal, 47227',
+      '19:12, 20 min late, To Falaknuma, 47190, Late start, Arrives 19:45',
+      '19:32, Scheduled, To Secunderabad, 47217, Arrives 20:05',
     ]);
 
   await server.ops('undo', '47227');
   await rider.button('Refresh').click();
-  await expect(rider.button(/18:42, Scheduled, 47227/)).toBeVisible();
+  await expect(rider.button(/18:42, Scheduled, .*47227/)).toBeVisible();
 
   await page.goto(`${site.url}/timetable?from=HTCY&to=SC`);
   await page.getByRole('tab', { name: 'Tue 19 Jan' }).click();
-  await expect(rider.button(/18:42, Cancelled, 47227/)).toBeVisible();
+  await expect(rider.button(/18:42, Cancelled, .*47227/)).toBeVisible();
 
   await page.goto(`${site.url}/live?from=HYB&to=KCG`);
-  await expect(rider.button(/19:29, 20 min late, 47190/)).toBeVisible();
+  await expect(rider.button(/19:29, 20 min late, .*47190/)).toBeVisible();
   await expect(rider.button(/47217/)).toBeHidden();
 });
 

@@ -10,13 +10,13 @@ test('acceptance 7: a timetable that ends before it starts is an error, and list
   rider,
 }) => {
   await rider.open('/timetable?from=HTCY&to=SC');
-  await expect(rider.button(/18:12, 47188/)).toBeVisible();
+  await expect(rider.button(/18:12, .*47188/)).toBeVisible();
 
   await page.getByLabel('End time').fill('17:00');
   await expect(page.getByRole('alert')).toHaveText(
     'The end time must be after the start time.',
   );
-  await expect(rider.button(/^To \w/)).toHaveCount(0);
+  await expect(rider.button(/, To \w/)).toHaveCount(0);
 });
 
 test('at 23:10 in India the timetable runs on past midnight, wherever the browser is', async ({
@@ -27,7 +27,7 @@ test('at 23:10 in India the timetable runs on past midnight, wherever the browse
 
   await expect(page.getByLabel('End time')).toHaveValue(/^01:1/);
   await expect(page.getByRole('switch', { name: 'Next day' })).toBeChecked();
-  await expect(rider.button(/^To \w/).last()).toHaveAccessibleName(
+  await expect(rider.button(/, To \w/).last()).toHaveAccessibleName(
     /00:21, Tomorrow, 47220/,
   );
 });
@@ -35,7 +35,7 @@ test('at 23:10 in India the timetable runs on past midnight, wherever the browse
 test('an empty window names the next train', async ({ page, rider }) => {
   await rider.open('/timetable?from=HTCY&to=SC', '01:00');
   await expect(page.getByText('No trains between these times')).toBeVisible();
-  await expect(rider.button(/04:12, 47213/)).toBeVisible();
+  await expect(rider.button(/04:12, .*47213/)).toBeVisible();
 });
 
 test('Hyderabad to Kacheguda is a timed journey, whose trains open to their stops', async ({
@@ -50,7 +50,7 @@ test('Hyderabad to Kacheguda is a timed journey, whose trains open to their stop
     page.getByText('Change at Begumpet · 38 min wait'),
   ).toBeVisible();
 
-  await rider.button(/19:49, 47217/).click();
+  await rider.button(/19:49, .*47217/).click();
   await rider
     .sentences(/here$/)
     .toEqual([

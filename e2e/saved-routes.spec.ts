@@ -27,7 +27,7 @@ test('acceptance 4: a starred route is on Home, and gone after a restart once de
 
   await page.goBack();
   await expect(
-    rider.button(/^Hitech City to Secunderabad, 18:12/),
+    rider.button(/^Hitech City → Secunderabad, .*18:12/),
   ).toBeVisible();
   await rider.button('Settings').click();
   await rider.button(/^Delete/).click();
@@ -50,7 +50,9 @@ test('a cancellation reaches a saved route on Home', async ({
   await server.ops('cancel', '47188');
   await rider.store('saved-routes', [aSavedRoute('HTCY-SC')]);
   await rider.open('/');
-  await expect(rider.button(/18:42, .*47227, 18:12, Cancelled/)).toBeVisible();
+  await expect(
+    rider.button(/18:42, .*47227, .*18:12, Cancelled/),
+  ).toBeVisible();
 });
 
 test('a route is renamed by keyboard, to 30 characters at most', async ({

@@ -56,7 +56,7 @@ export function aLiveTrain(
 /** A feed row that cancels a run of a train in the real timetable. */
 export function aCancellation(trainNo: string, serviceDate = WEDNESDAY) {
   const { routeId, stops } = network.trip(trainNo)!;
-  return aLiveTrain(trainNo, `${stops[0].stationId} 09:00`, {
+  return aLiveTrain(trainNo, `${stops[0]?.stationId} 09:00`, {
     routeId,
     serviceDate,
     state: 'cancelled',

@@ -3,11 +3,11 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { space } from '../theme/tokens';
 import { themedStyles } from '../theme/use-colors';
 import { useIsCramped } from '../theme/use-is-cramped';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Tappable } from './tappable';
 
 interface Props {
-  /** The whole row as one sentence, which is all that a screen reader says. */
+  /** All that a screen reader says: the words of `trailing`, then the rest. */
   sentence: string;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -36,18 +36,23 @@ export function ListRow({
     hasDivider && styles.divider,
     style,
   ];
-  const content = (
+  const content = isStacked ? (
     <>
       {leading}
-      {!isStacked && <Column grow>{children}</Column>}
-      {trailing && (
-        <View
-          style={[styles.trailing, isStacked ? styles.wide : styles.narrow]}
-        >
-          {trailing}
-        </View>
-      )}
-      {isStacked && <View style={styles.ownLine}>{children}</View>}
+      <Column grow style={styles.trailing}>
+        {trailing}
+      </Column>
+      <View style={styles.ownLine}>{children}</View>
+    </>
+  ) : (
+    <>
+      {leading}
+      <Row grow gap="m" style={styles.figureFirst}>
+        {trailing && (
+          <View style={[styles.trailing, styles.narrow]}>{trailing}</View>
+        )}
+        <Column grow>{children}</Column>
+      </Row>
     </>
   );
 
@@ -73,6 +78,6 @@ const useStyles = themedStyles((colors) => ({
   divider: { borderBottomWidth: 1, borderColor: colors.hairline },
   trailing: { alignItems: 'flex-end' },
   narrow: { maxWidth: '38%' },
-  wide: { flex: 1 },
+  figureFirst: { flexDirection: 'row-reverse' },
   ownLine: { width: '100%' },
 }));

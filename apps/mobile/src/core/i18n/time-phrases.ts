@@ -31,6 +31,11 @@ export function formatDate(t: Translate, date: ServiceDate): string {
   return `${formatDayAndMonth(t, date)} ${date.slice(0, 4)}`;
 }
 
+/** "Mon 18 Jan". */
+export function formatWeekdayAndDate(t: Translate, date: ServiceDate): string {
+  return `${formatWeekday(t, weekdayOf(date))} ${formatDayAndMonth(t, date)}`;
+}
+
 /** "Today", "Tomorrow" or "Mon 18 Jan". */
 export function formatDay(
   t: Translate,
@@ -40,7 +45,7 @@ export function formatDay(
   const today = dateAt(now);
   if (date === today) return t('time.today');
   if (date === shiftDate(today, 1)) return t('time.tomorrow');
-  return `${formatWeekday(t, weekdayOf(date))} ${formatDayAndMonth(t, date)}`;
+  return formatWeekdayAndDate(t, date);
 }
 
 /** The day of an instant, unless that is today. */

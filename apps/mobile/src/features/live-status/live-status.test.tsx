@@ -16,7 +16,7 @@ import { STAND_INS } from '../../../../../dev/app/stand-ins';
 const FEED = '/live/commuter';
 const LINK = '/live?from=HTCY&to=SC';
 const LIVE_ROW =
-  'To Falaknuma, 18:15, In 11 min, 4 min late, 47188, Left Chandanagar, Arrives 18:54';
+  '18:15, In 11 min, 4 min late, To Falaknuma, 47188, Left Chandanagar, Arrives 18:54';
 
 async function watching47188() {
   const phone = aPhone({ time: '18:04' });
@@ -43,10 +43,10 @@ describe('choosing stations', () => {
       ' nampally',
     );
     await press('Hyderabad, HYB');
-    expect(sentences(/^To Hyderabad/)).toEqual([]);
+    expect(sentences(/To Hyderabad/)).toEqual([]);
 
     await press('Show');
-    expect(sentences(/^To Hyderabad/)).toHaveLength(4);
+    expect(sentences(/To Hyderabad/)).toHaveLength(4);
   });
 
   test('a swap ticks, and the pair is there after a restart', async () => {
@@ -94,8 +94,8 @@ describe('the list', () => {
     await phone.open(LINK);
 
     expect(sentences(/9000\d/)).toEqual([
-      'To Secunderabad, 18:04, In 4 min, On time, 90001, Left Hafeezpet, Arrives 18:34',
-      'To Secunderabad, 18:12, In 12 min, On time, 90002, Left Lingampalli, Arrives 18:42',
+      '18:04, In 4 min, On time, To Secunderabad, 90001, Left Hafeezpet, Arrives 18:34',
+      '18:12, In 12 min, On time, To Secunderabad, 90002, Left Lingampalli, Arrives 18:42',
     ]);
   });
 
@@ -112,12 +112,12 @@ describe('the list', () => {
     expect(
       screen.getByRole('heading', { name: 'At the platform' }),
     ).toBeVisible();
-    expect(sentences(/^To \w/).slice(0, 5)).toEqual([
-      'To Falaknuma, 18:41, In 1 min, 49 min late, 47187, At Hitech City, Arrives 19:24',
-      'To Falaknuma, 18:36, Due, 25 min late, 47188, Left Hafeezpet, Arrives 19:15',
-      'To Falaknuma, 18:49, In 9 min, 2 min early, 47190, Left Chandanagar, Leaves 18:52, Arrives 19:23',
-      'To Medchal, 18:42, Cancelled, 47227',
-      'To Falaknuma, 19:32, Scheduled, 47217, Arrives 20:05',
+    expect(sentences(/, To \w/).slice(0, 5)).toEqual([
+      '18:41, In 1 min, 49 min late, To Falaknuma, 47187, At Hitech City, Arrives 19:24',
+      '18:36, Due, 25 min late, To Falaknuma, 47188, Left Hafeezpet, Arrives 19:15',
+      '18:49, In 9 min, 2 min early, To Falaknuma, 47190, Left Chandanagar, Leaves 18:52, Arrives 19:23',
+      '18:42, Cancelled, To Medchal, 47227',
+      '19:32, Scheduled, To Falaknuma, 47217, Arrives 20:05',
     ]);
   });
 
@@ -169,7 +169,7 @@ describe('old news', () => {
 
     await skipTo('18:09:01');
     const grey = [
-      'To Falaknuma, 18:15, 4 min late, 47188, Last seen at Chandanagar, 18:04, Arrives 18:54, may be outdated',
+      '18:15, 4 min late, To Falaknuma, 47188, Last seen at Chandanagar, 18:04, Arrives 18:54, may be outdated',
     ];
     expect(sentences(/47188/)).toEqual(grey);
     expect(screen.getByText('18:15')).toHaveStyle({ color: '#62626A' });
@@ -178,7 +178,7 @@ describe('old news', () => {
     expect(sentences(/47188/)).toEqual(grey);
     await skipTo('18:34:01');
     expect(sentences(/47188/)).toEqual([
-      'To Falaknuma, 18:12, Scheduled, 47188, Last seen at Chandanagar, 18:04, Arrives 18:50',
+      '18:12, Scheduled, To Falaknuma, 47188, Last seen at Chandanagar, 18:04, Arrives 18:50',
     ]);
   });
 
@@ -193,7 +193,7 @@ describe('old news', () => {
     expect(screen.getByText('Updated 18:04, offline')).toBeVisible();
     expect(sentences(/47188|47227/)).toEqual([
       LIVE_ROW.replace('11 min', '8 min'),
-      'To Medchal, 18:42, Cancelled, as of 18:04, 47227',
+      '18:42, Cancelled, as of 18:04, To Medchal, 47227',
     ]);
   });
 
@@ -206,7 +206,7 @@ describe('old news', () => {
     expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
     expect(screen.queryByText(/No trains currently running/)).toBeNull();
     expect(sentences(/47188/)).toEqual([
-      'To Falaknuma, 18:12, Scheduled, 47188, Arrives 18:50',
+      '18:12, Scheduled, To Falaknuma, 47188, Arrives 18:50',
     ]);
   });
 

@@ -30,11 +30,11 @@ describe('the timetable', () => {
   test('lists the next two hours offline, with its date and the running days', async () => {
     await offline(TIMETABLE);
     expect(screen.getByText('Valid from 9 Nov 2025')).toBeVisible();
-    expect(sentences(/^To \w/)).toEqual([
-      'To Falaknuma, 18:12, 47188, Daily, Arrives 18:50, 38 min',
-      'To Medchal, 18:42, 47227, Daily, Arrives 19:15, 33 min',
-      'To Falaknuma, 18:52, 47190, Mon–Fri, Arrives 19:25, 33 min',
-      'To Falaknuma, 19:32, 47217, Daily, Arrives 20:05, 33 min',
+    expect(sentences(/, To \w/)).toEqual([
+      '18:12, To Falaknuma, 47188, Daily, Arrives 18:50, 38 min',
+      '18:42, To Medchal, 47227, Daily, Arrives 19:15, 33 min',
+      '18:52, To Falaknuma, 47190, Mon–Fri, Arrives 19:25, 33 min',
+      '19:32, To Falaknuma, 47217, Daily, Arrives 20:05, 33 min',
     ]);
   });
 
@@ -44,7 +44,7 @@ describe('the timetable', () => {
     expect(
       screen.getByText('The end time must be after the start time.'),
     ).toBeVisible();
-    expect(sentences(/^To \w/)).toEqual([]);
+    expect(sentences(/, To \w/)).toEqual([]);
 
     fireEvent(screen.getByRole('switch'), 'valueChange', true);
     expect(sentences(/47213/)[0]).toContain('04:12, Tomorrow');
@@ -65,7 +65,7 @@ describe('the timetable', () => {
 
     await press('Sat 16 Jan', 'tab');
     expect(sentences(/47227|47190/)).toEqual([
-      'To Medchal, 18:42, Cancelled, 47227, Daily, Arrives 19:15, 33 min',
+      '18:42, Cancelled, To Medchal, 47227, Daily, Arrives 19:15, 33 min',
     ]);
   });
 });

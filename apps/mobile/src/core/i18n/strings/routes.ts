@@ -16,8 +16,8 @@ export const routes = {
   },
   startsFrom: {
     en: '{{time}} from {{station}}',
-    hi: '{{station}} से {{time}}',
-    te: '{{station}} నుంచి {{time}}',
+    hi: '{{time}} बजे {{station}} से',
+    te: '{{time}} గంటలకు {{station}} నుంచి',
   },
   kmNote: {
     en: 'Distances are measured along the mapped track. Fares use the railway’s own.',

@@ -8,7 +8,7 @@ export const timetable = {
   start: { en: 'Start time', hi: 'शुरू का समय', te: 'మొదలు' },
   end: { en: 'End time', hi: 'अंत का समय', te: 'ముగింపు' },
   setTime: { en: 'OK', hi: 'ठीक है', te: 'సరే' },
-  nextDay: { en: 'Next day', hi: 'अगले दिन', te: 'మరుసటి రోజు' },
+  nextDay: { en: 'Next day', hi: 'अगले दिन', te: 'మర్నాడు' },
   endNotAfterStart: {
     en: 'The end time must be after the start time.',
     hi: 'अंत का समय शुरू के समय के बाद होना चाहिए।',

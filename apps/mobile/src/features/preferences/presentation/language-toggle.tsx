@@ -2,6 +2,7 @@ import { LANGUAGES } from '@jodi/railway/language';
 import type { ReactNode } from 'react';
 import { SegmentedControl } from '@/core/components/segmented-control';
 import { useLocale } from '@/core/i18n/locale';
+import { sentence } from '@/core/i18n/phrases';
 import { useChangePreferences, usePreferences } from './use-preferences';
 
 // Each in its own script, for a rider who cannot read the one on screen.
@@ -21,7 +22,7 @@ export function LanguageToggle({ isSpelledOut }: Props): ReactNode {
       segments={LANGUAGES.map((value) => ({
         value,
         label: (isSpelledOut ? NAMES : INITIALS)[value],
-        spokenLabel: NAMES[value],
+        spokenLabel: sentence(!isSpelledOut && INITIALS[value], NAMES[value]),
       }))}
       value={usePreferences().language}
       onChange={(language) => change({ language })}

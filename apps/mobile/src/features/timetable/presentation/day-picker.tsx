@@ -8,7 +8,11 @@ import {
 import type { ReactNode } from 'react';
 import { SegmentedControl } from '@/core/components/segmented-control';
 import { useLocale } from '@/core/i18n/locale';
-import { dayOfMonth, formatDay, formatWeekday } from '@/core/i18n/time-phrases';
+import {
+  dayOfMonth,
+  formatWeekday,
+  formatWeekdayAndDate,
+} from '@/core/i18n/time-phrases';
 
 interface Props {
   value: ServiceDate;
@@ -26,7 +30,7 @@ export function DayPicker({ value, now, onChange }: Props): ReactNode {
         value: date,
         caption: formatWeekday(t, weekdayOf(date)),
         label: String(dayOfMonth(date)),
-        spokenLabel: formatDay(t, date, now),
+        spokenLabel: formatWeekdayAndDate(t, date),
       }))}
       value={value}
       onChange={onChange}

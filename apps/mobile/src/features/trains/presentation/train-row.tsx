@@ -50,10 +50,10 @@ export function TrainRow({
   return (
     <ListRow
       sentence={sentence(
-        title,
         formatClock(time),
         when,
         status?.text,
+        title,
         ...details,
       )}
       leading={

@@ -1,7 +1,6 @@
 import { changesOf } from '@jodi/railway/journeys';
 import {
   boardingTime,
-  isAtPlatform,
   isOutdated,
   isRideCancelled,
   type Ride,
@@ -17,15 +16,21 @@ import {
 } from '@/core/i18n/time-phrases';
 import { nextJourneys, type Outlook } from '@/features/journeys';
 import { stationName } from '@/features/stations';
-import { liveStatus, runStatus, type Trains } from '@/features/trains';
+import {
+  liveStatus,
+  runStatus,
+  whereabouts,
+  type Trains,
+} from '@/features/trains';
 
 /** What a saved route's card says. */
 interface NextTrain {
-  time: string;
+  time?: string;
   /** A countdown, or the day. An outdated train has neither. */
   when?: string;
-  status: Status;
+  status?: Status;
   detail: string;
+  place?: string;
   /** The trains before it that will not run. */
   cancellations?: string;
   following?: string;
@@ -37,11 +42,11 @@ export function describeNextTrain(
   locale: Locale,
   outlook: Outlook,
   trains: Trains,
-): NextTrain | undefined {
+): NextTrain {
   const { t } = locale;
   const { now } = trains;
   const [next, following] = nextJourneys(outlook, now);
-  if (!next) return undefined;
+  if (!next) return { detail: t('journeys.none') };
 
   const [ride] = next.rides;
   const time = boardingTime(ride);
@@ -63,11 +68,11 @@ export function describeNextTrain(
     status: liveStatus(t, trains, ride.run),
     detail: line(
       ride.run.trainNo,
-      isAtPlatform(ride) && t('trains.atPlatform'),
       ...changesOf(next).map(({ stationId }) =>
         t('journeys.change', { station: stationName(locale, stationId) }),
       ),
     ),
+    place: whereabouts(locale, ride.run, now),
     cancellations:
       cancelled[0] &&
       line(

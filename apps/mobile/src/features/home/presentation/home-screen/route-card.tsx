@@ -8,76 +8,83 @@ import { Text } from '@/core/components/text';
 import { useLocale } from '@/core/i18n/locale';
 import { line, sentence } from '@/core/i18n/phrases';
 import { space } from '@/core/theme/tokens';
+import { useIsCramped } from '@/core/theme/use-is-cramped';
 import { outlookFor } from '@/features/journeys';
 import { SavedRouteName, type SavedRoute } from '@/features/saved-routes';
-import { pairName, pairParams } from '@/features/stations';
+import { pairParams, stationName } from '@/features/stations';
 import type { Trains } from '@/features/trains';
 import { describeNextTrain } from './next-train';
 
 interface Props {
   route: SavedRoute;
   trains: Trains;
-  /** The rider's first route is drawn large. */
-  isFirst: boolean;
+  /** The rider's first route is drawn large, and says more. */
+  isLarge: boolean;
 }
 
-export function RouteCard({ route, trains, isFirst }: Props): ReactNode {
+export function RouteCard({ route, trains, isLarge }: Props): ReactNode {
   const locale = useLocale();
+  const isCramped = useIsCramped();
   const { runsDuring, now } = trains;
   const outlook = useMemo(
     () => outlookFor(runsDuring, route, now),
     [runsDuring, route, now],
   );
-  const next = describeNextTrain(locale, outlook, trains);
-  const detail = next?.detail ?? locale.t('journeys.none');
-  const following = isFirst && next?.following;
+  const { time, when, status, detail, place, following, cancellations } =
+    describeNextTrain(locale, outlook, trains);
+
+  const stations = `${stationName(locale, route.fromId)} → ${stationName(locale, route.toId)}`;
+  const lead = isLarge ? when : line(detail, when);
+  const footnotes = isLarge ? [line(detail, place), following] : [];
 
   return (
     <Card
-      look={isFirst ? 'brand' : 'filled'}
+      look={isLarge ? 'brand' : 'filled'}
       aria-label={sentence(
         route.label,
-        pairName(locale, route),
-        next?.time,
-        next?.when,
-        next?.status.text,
-        detail,
-        next?.cancellations,
-        following,
+        stations,
+        lead,
+        time,
+        status?.text,
+        ...footnotes,
+        cancellations,
       )}
       onPress={() =>
         router.push({ pathname: '/live', params: pairParams(route) })
       }
     >
-      <SavedRouteName route={route} />
-      <Row wrap spread style={isFirst && styles.spaced}>
-        <View style={styles.train}>
-          {isFirst && next?.when && (
-            <Text bold size="headline">
-              {next.when}
-            </Text>
-          )}
-          <Text size="detail" color="muted">
-            {line(detail, !isFirst && next?.when)}
+      {isLarge && <SavedRouteName route={route} />}
+      <Row wrap={isCramped} style={isLarge && styles.spaced}>
+        <View style={styles.lead}>
+          {!isLarge && <SavedRouteName route={route} />}
+          <Text
+            bold={isLarge}
+            size={isLarge ? 'headline' : 'detail'}
+            color={isLarge ? 'text' : 'muted'}
+          >
+            {lead}
           </Text>
         </View>
-        {next && (
-          <View style={styles.time}>
-            <Text bold size="title" color={next.when ? 'text' : 'muted'}>
-              {next.time}
+        {status && (
+          <View style={[styles.time, !isCramped && styles.narrow]}>
+            <Text bold size="title" color={when ? 'text' : 'muted'}>
+              {time}
             </Text>
-            <StatusText {...next.status} />
+            <StatusText {...status} />
           </View>
         )}
       </Row>
-      {next?.cancellations && (
-        <Text bold size="detail" color="danger">
-          {next.cancellations}
-        </Text>
+      {footnotes.map(
+        (text) =>
+          text && (
+            <Text key={text} size="detail" color="muted">
+              {text}
+            </Text>
+          ),
       )}
-      {following && (
-        <Text size="detail" color="muted">
-          {following}
+      {cancellations && (
+        <Text bold size="detail" color="danger">
+          {cancellations}
         </Text>
       )}
     </Card>
@@ -86,6 +93,7 @@ export function RouteCard({ route, trains, isFirst }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   spaced: { marginVertical: space.xs },
-  train: { flexShrink: 1 },
-  time: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
+  lead: { flexShrink: 1 },
+  time: { alignItems: 'flex-end', maxWidth: '100%', marginLeft: 'auto' },
+  narrow: { maxWidth: '45%' },
 });

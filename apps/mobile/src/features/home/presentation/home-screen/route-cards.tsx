@@ -24,7 +24,7 @@ export function RouteCards({ routes }: Props): ReactNode {
             key={route.id}
             route={route}
             trains={trains}
-            isFirst={place === 0}
+            isLarge={place === 0}
           />
         ) : (
           <Card key={route.id} onPress={() => router.push('/settings')}>

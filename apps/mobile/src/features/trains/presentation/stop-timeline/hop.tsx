@@ -47,7 +47,7 @@ const useStyles = themedStyles((colors) => ({
     width: MARKER_SIZE,
     alignItems: 'center',
     gap: space.xs,
-    paddingVertical: 2,
+    paddingVertical: space.xs,
   },
   dot: {
     width: 3,

@@ -105,8 +105,8 @@ export function StopRow(props: Props): ReactNode {
             {time}
           </Text>
           {timeNote && (
-            <Text size="caption" color="muted">
-              {timeNote}
+            <Text size="caption" color="muted" struck={time !== scheduled}>
+              {time === scheduled ? timeNote : scheduled}
             </Text>
           )}
         </>
