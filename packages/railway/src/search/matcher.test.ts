@@ -73,9 +73,7 @@ test('a search while the index is half prepared misses nothing', async () => {
   onTestFinished(() => void vi.useRealTimers());
   const stops = Array.from({ length: 100 }, (_, number) => `Stop ${number}`);
   const describe = vi.fn((name: string) => ({ names: [name] }));
-  vi.spyOn(performance, 'now').mockImplementation(
-    () => describe.mock.calls.length,
-  );
+  vi.spyOn(Date, 'now').mockImplementation(() => describe.mock.calls.length);
   const match = createMatcher(stops, describe);
 
   void match.prepare();

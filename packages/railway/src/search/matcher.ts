@@ -43,14 +43,14 @@ export function createMatcher<Item>(
       for (const name of new Set([...names, code.toLowerCase()])) {
         index.add(entry, name);
       }
-      if (performance.now() > deadline) return;
+      if (Date.now() > deadline) return;
     }
   }
 
   async function prepare(): Promise<void> {
     while (indexed < items.length) {
       await new Promise((resume) => setTimeout(resume, 0));
-      indexUntil(performance.now() + MS_PER_TURN);
+      indexUntil(Date.now() + MS_PER_TURN);
     }
   }
 
