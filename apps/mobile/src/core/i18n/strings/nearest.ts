@@ -47,7 +47,6 @@ export const nearest = {
     hi: 'दिन में सिर्फ़ {{number}} ट्रेनें',
     te: 'రోజుకు {{number}} రైళ్లు మాత్రమే',
   },
-  setAsFrom: { en: 'Set as From', hi: 'यहाँ से चलें', te: 'ఇక్కడి నుంచి' },
   showOnMap: { en: 'Show on map', hi: 'मैप पर देखें', te: 'మ్యాప్‌లో చూడండి' },
   method: {
     en: 'Distances are in a straight line. Trains are counted both ways, and fewer may run at weekends.',

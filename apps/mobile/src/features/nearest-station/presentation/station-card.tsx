@@ -26,7 +26,7 @@ export function StationCard(nearby: NearbyStation): ReactNode {
     },
   );
   const links = [
-    { label: t('nearest.setAsFrom'), look: 'tinted', href: `/live?from=${id}` },
+    { label: t('map.setAsFrom'), look: 'tinted', href: `/live?from=${id}` },
     {
       label: t('nearest.showOnMap'),
       look: 'plain',
@@ -70,5 +70,5 @@ export function StationCard(nearby: NearbyStation): ReactNode {
 const styles = StyleSheet.create({
   card: { paddingTop: 0, paddingBottom: space.m, paddingHorizontal: space.m },
   links: { rowGap: space.xs },
-  link: { flexGrow: 1 },
+  link: { flexGrow: 1, paddingHorizontal: space.s },
 });
