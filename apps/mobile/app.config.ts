@@ -7,16 +7,6 @@ import { description, name, name_localized } from './public/manifest.json';
 const ENV_FILE = join(__dirname, '../../.env');
 if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
 
-const isRelease = process.env.NODE_ENV === 'production';
-if (
-  isRelease &&
-  !/^(https?:\/)?\//.test(process.env.EXPO_PUBLIC_API_URL ?? '')
-) {
-  throw new Error(
-    'EXPO_PUBLIC_API_URL must be set to the address at which riders reach the server, such as https://api.example.org',
-  );
-}
-
 const names = { en: name, ...name_localized };
 
 // Without one, Android draws the app's own map in place of Google's.

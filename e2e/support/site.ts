@@ -10,6 +10,8 @@ export const WEB_APP = fileURLToPath(
 
 export const API_PATH = '/api';
 
+const hostFor = (folder: string) => sirv(folder, { single: true, gzip: true });
+
 export type Site = Awaited<ReturnType<typeof startSite>>;
 
 /**
@@ -17,7 +19,7 @@ export type Site = Awaited<ReturnType<typeof startSite>>;
  * `rows` by path, unless a test replaces `answer` or calls `forwardTo`.
  */
 export async function startSite() {
-  const serveApp = sirv(WEB_APP, { single: true });
+  let serveApp = hostFor(WEB_APP);
   const server = createServer((request, response) => {
     if (!request.url?.startsWith(API_PATH)) return serveApp(request, response);
     const path = request.url.slice(API_PATH.length);
@@ -41,6 +43,11 @@ export async function startSite() {
     forwardTo(publicUrl: string) {
       site.answer = (path, response) =>
         response.writeHead(307, { Location: publicUrl + path }).end();
+    },
+
+    /** Serves another export in place of this one. */
+    publish(folder: string) {
+      serveApp = hostFor(folder);
     },
 
     close() {

@@ -1,0 +1,67 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta
+      name="theme-color"
+      content="#0F1012"
+      media="(prefers-color-scheme: dark)"
+    />
+    <meta name="theme-color" content="#FFFFFF" />
+    <!-- A page's address names the rider's stations, so it is never passed on. -->
+    <meta name="referrer" content="no-referrer" />
+    <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        margin: 0;
+        background: #ffffff;
+      }
+      #root {
+        display: flex;
+      }
+
+      /* The splash, until there is a screen. */
+      body:not(:has(main))::after {
+        content: '';
+        position: fixed;
+        inset: 0;
+        background: url(/mark.svg) center / 100px no-repeat;
+      }
+
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #0f1012;
+        }
+      }
+    </style>
+    <script type="module">
+      // Browsers offer service workers over HTTPS only.
+      const workers = navigator.serviceWorker;
+      addEventListener('load', () => workers?.register('/service-worker.js'));
+
+      // A release that an earlier visit fetched takes over behind the splash.
+      const registration = await workers?.getRegistration();
+      if (registration?.waiting) {
+        workers.addEventListener('controllerchange', () => location.reload());
+        registration.waiting.postMessage('take over');
+      }
+    </script>
+  </head>
+  <body>
+    <noscript>Jodi Rail needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
