@@ -2,8 +2,8 @@ import type { Call } from '@jodi/railway/runs';
 import { HOUR, SECOND } from '@jodi/railway/time';
 import type { Report } from '../../commuter';
 import type { Leg } from './duty';
-import { haltAt, type Halt } from './halt';
-import type { Mark } from './trace';
+import { haltAt, STATION_REACH_KM, type Halt } from './halt';
+import type { Mark } from './marks';
 
 /** A call that a tracker's marks show to have been made. */
 export interface MadeCall extends Halt {
@@ -29,7 +29,8 @@ export function callsAlong(
     halt ? { call, ...halt } : [],
   );
 
-  const behind = first && stops.findLast(({ km }) => km <= first.km);
+  const behind =
+    first && stops.findLast(({ km }) => km <= first.km + STATION_REACH_KM);
   if (!behind || behind.halt) return seen;
   const departed = first.at - (first.km - behind.km) / USUAL_SPEED;
   return [{ call: behind.call, departed }, ...seen];

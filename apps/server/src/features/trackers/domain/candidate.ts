@@ -3,7 +3,7 @@ import { HOUR, MINUTE, type Instant } from '@jodi/railway/time';
 import { callsAlong, type MadeCall } from './calls';
 import type { Leg } from './duty';
 import type { Fix } from './fix';
-import { GONE_KM } from './halt';
+import { STRAY_KM } from './marks';
 import { traceAlong } from './trace';
 
 /** One of a rake's trains that a fix could have been made on. */
@@ -61,7 +61,7 @@ export function candidateFor(
   const progress = (kms.at(-1) ?? 0) - Math.min(...kms);
   const hasStarted =
     impliedStart >= earliest &&
-    progress >= (wasAtOrigin ? GONE_KM : PROOF_OF_DIRECTION_KM);
+    progress >= (wasAtOrigin ? STRAY_KM : PROOF_OF_DIRECTION_KM);
   return isContinued || hasStarted
     ? { ...found, isUnderWay: true, impliedStart }
     : undefined;

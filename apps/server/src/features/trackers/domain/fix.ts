@@ -26,9 +26,8 @@ export function fixIn(
   now: Instant,
 ): { fix: Fix } | { flaw: string } {
   const { lat, lon, at = now, accuracyMetres = 0, isValid = true } = reading;
-  if (lat === undefined || lon === undefined || !isValid) {
-    return { flaw: 'It has no valid position' };
-  }
+  // A device that sees no satellites may send zeros.
+  if (!lat || !lon || !isValid) return { flaw: 'It has no valid position' };
   if (accuracyMetres > WORST_ACCURACY_METRES) {
     return { flaw: `Its accuracy is worse than ${WORST_ACCURACY_METRES} m` };
   }

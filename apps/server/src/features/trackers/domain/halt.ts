@@ -1,6 +1,6 @@
 import { SECOND, type Instant } from '@jodi/railway/time';
+import { NOISE_KM, STRAY_KM, type Mark } from './marks';
 import { edgeOfRest } from './rest-time';
-import type { Mark } from './trace';
 
 /** When a train came to a station and left it, as far as is known. */
 export interface Halt {
@@ -8,13 +8,12 @@ export interface Halt {
   departed?: Instant;
 }
 
-/** Half a platform, and some noise. The closest stations are 660 m apart. */
-export const STATION_REACH_KM = 0.25;
+/** Half a long train, and some noise. The closest stations are 660 m apart. */
+export const STATION_REACH_KM = 0.2;
 
 // A departure takes the train off riders' screens, so one stray fix must not
 // make one: the train is well clear of where it stood, and has been for a time.
-export const GONE_KM = 0.2;
-const CLEAR_KM = 0.15;
+const CLEAR_KM = 3 * NOISE_KM;
 const CLEAR_FOR = 15 * SECOND;
 
 const REFINEMENTS = 2;
@@ -24,10 +23,11 @@ function timeAt(
   stationKm: number,
   marks: readonly Mark[],
 ): Instant | undefined {
-  const near = marks.filter(
-    ({ km }) => Math.abs(km - stationKm) <= STATION_REACH_KM,
-  );
-  if (near.length > 0) return near[Math.floor(near.length / 2)]?.at;
+  // The closer marks first, since the others may be of a wait at a signal.
+  for (const reach of [STATION_REACH_KM / 2, STATION_REACH_KM]) {
+    const near = marks.filter(({ km }) => Math.abs(km - stationKm) <= reach);
+    if (near.length > 0) return near[Math.floor(near.length / 2)]?.at;
+  }
 
   const index = marks.findIndex(({ km }) => km > stationKm);
   const [from, to] = [marks[index - 1], marks[index]];
@@ -38,7 +38,7 @@ function timeAt(
 
 function hasGoneFrom(restKm: number, marks: readonly Mark[]): boolean {
   const last = marks.at(-1);
-  if (!last || last.km < restKm + GONE_KM) return false;
+  if (!last || last.km < restKm + STRAY_KM) return false;
   return marks.every(
     ({ at, km }) => at < last.at - CLEAR_FOR || km >= restKm + CLEAR_KM,
   );
@@ -62,7 +62,8 @@ export function haltAt(
     const departed = edgeOfRest(rest, marks, 1);
     if (round === REFINEMENTS) {
       const hasGone = hasGoneFrom(Math.max(rest.km, stationKm), marks);
-      return hasGone ? { arrived, departed } : { arrived };
+      if (hasGone) return { arrived, departed };
+      return rest.km < stationKm - STATION_REACH_KM ? undefined : { arrived };
     }
 
     // The station counts as two marks, which steadies a short halt.

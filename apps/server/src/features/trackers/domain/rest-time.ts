@@ -1,9 +1,10 @@
 import { HOUR, SECOND, type Instant } from '@jodi/railway/time';
-import type { Mark, Way } from './trace';
+import { NOISE_KM, STRAY_KM, type Mark } from './marks';
+import type { Way } from './trace';
 
-const NOISE_KM = 0.05;
-/** Further from a station, the train may have been doing anything. */
+// Further from a halt, the train may have changed speed or met a signal.
 const FITTED_KM = 0.5;
+const FITTED_FOR = 45 * SECOND;
 const TIME_STEP = 10 * SECOND;
 const SPEEDS = [4, 6, 9, 13, 20, 30, 45, 68].map((kmh) => kmh / HOUR);
 /** 0.7 m/s², braking and pulling away alike. */
@@ -34,7 +35,11 @@ export function edgeOfRest(
     }))
     .filter(({ at }) => at > 0)
     .sort((a, b) => a.at - b.at);
-  const end = outward.find(({ km }) => km >= FITTED_KM) ?? outward.at(-1);
+  const movingAt = outward.find(({ km }) => km >= STRAY_KM)?.at ?? Infinity;
+  const end =
+    outward.find(
+      ({ at, km }) => km >= FITTED_KM || at >= movingAt + FITTED_FOR,
+    ) ?? outward.at(-1);
   if (!end) return rest.at;
   const fitted = outward.filter(({ at }) => at <= end.at);
 

@@ -1,12 +1,7 @@
-import { HOUR, MINUTE, type Instant } from '@jodi/railway/time';
-import { projectOnto } from '@jodi/railway/track';
+import { MINUTE, type Instant } from '@jodi/railway/time';
 import type { Leg } from './duty';
 import type { Fix } from './fix';
-
-/** A fix, as a distance along one train's track. */
-export interface Mark extends Pick<Fix, 'at' | 'run'> {
-  km: number;
-}
+import { marksAlong, STRAY_KM, type Mark } from './marks';
 
 /** Forward in time, or back. */
 export type Way = 1 | -1;
@@ -18,39 +13,10 @@ export interface Trace {
   isContinued: boolean;
 }
 
-const MOST_OFF_KM = 0.25;
-const TOP_SPEED = 120 / HOUR;
-/** Two fixes of a standing train are never further apart than this. */
-const SCATTER_KM = 0.4;
+/** As far as noise takes two fixes of a standing train from each other. */
+const SCATTER_KM = 2 * STRAY_KM;
 /** After a longer silence the rake may have been anywhere. */
 const LONGEST_GAP = 30 * MINUTE;
-
-function canReach(from: Mark, to: Mark): boolean {
-  const reach = (to.at - from.at) * TOP_SPEED + SCATTER_KM / 2;
-  return Math.abs(to.km - from.km) <= reach;
-}
-
-interface Chain {
-  mark: Mark;
-  length: number;
-  before?: Chain;
-}
-
-/** The most marks that one train could have made. The rest are jumps. */
-function withoutJumps(marks: readonly Mark[]): Mark[] {
-  // From the shortest to the longest, so that the best is nearly always last.
-  const chains: Chain[] = [];
-  for (const mark of marks) {
-    const before = chains.findLast((chain) => canReach(chain.mark, mark));
-    const length = (before?.length ?? 0) + 1;
-    const place = chains.findLastIndex((chain) => chain.length < length) + 1;
-    chains.splice(place, 0, { mark, length, before });
-  }
-
-  const kept: Mark[] = [];
-  for (let link = chains.at(-1); link; link = link.before) kept.push(link.mark);
-  return kept.reverse();
-}
 
 /** The marks that follow on from one without a long gap or a reversal. */
 function unbroken(start: Mark, others: readonly Mark[], way: Way): Mark[] {
@@ -65,21 +31,22 @@ function unbroken(start: Mark, others: readonly Mark[], way: Way): Mark[] {
   return others.slice(0, end < 0 ? undefined : end);
 }
 
+/** A rake that has turned round begins with the last of its way in. */
+function withoutRunIn(marks: readonly Mark[]): Mark[] {
+  const turnKm = Math.min(...marks.map(({ km }) => km));
+  return marks.slice(marks.findIndex(({ km }) => km <= turnKm + STRAY_KM));
+}
+
 /**
- * Lays fixes, in order of time, along a train's track. There is no trace if the
- * fix at the given moment is off the line, or a jump along it.
+ * Follows fixes, in order of time, along a train's track. There is no trace if
+ * the fix at the given moment leaves no mark.
  */
 export function traceAlong(
   { key, path }: Leg,
   fixes: readonly Fix[],
   moment: Instant,
 ): Trace | undefined {
-  const all = withoutJumps(
-    fixes.flatMap((fix) => {
-      const { km, offKm } = projectOnto(path, fix);
-      return offKm > MOST_OFF_KM ? [] : { at: fix.at, run: fix.run, km };
-    }),
-  );
+  const all = marksAlong(path, fixes);
   const index = all.findIndex(({ at }) => at === moment);
   const mark = all[index];
   if (!mark) return undefined;
@@ -94,7 +61,7 @@ export function traceAlong(
     ({ run, km }) => run === key && km > mark.km + SCATTER_KM,
   );
   return {
-    marks,
+    marks: withoutRunIn(marks),
     isContinued: !hasTurnedBack && marks.some(({ run }) => run === key),
   };
 }

@@ -16,7 +16,7 @@ function readTimestamp(sent: string | number): Instant {
   // A `+` that was not escaped arrives as a space.
   const [, date, time, zone = 'Z'] =
     /^(\S{10})[T ]([\d:.]+)(.+)?$/.exec(String(sent)) ?? [];
-  const iso = `${date}T${time}${zone.replace(' ', '+').replace(/(?<=^.\d\d)(?=\d)/, ':')}`;
+  const iso = `${date}T${time}${zone.replace(' ', '+')}`;
   return v.is(isoInstantSchema, iso) ? Date.parse(iso) : NaN;
 }
 
