@@ -1,12 +1,14 @@
 import { SECOND } from '@jodi/railway/time';
 import type { Context } from '../feature';
 import { prepareAnswer, type PreparedAnswer } from './prepared-answer';
+import { publicHeaders } from './public-headers';
 import type { PublicRoute } from './public-route';
 
-interface Entry {
+interface Entry extends PreparedAnswer {
+  /** Those that do not depend on the encoding. */
+  headers: string[];
   states: unknown[];
   second: number;
-  answer: PreparedAnswer;
 }
 
 /**
@@ -16,7 +18,7 @@ interface Entry {
 export function cacheAnswers(
   route: PublicRoute,
   context: Context,
-): (query: unknown) => PreparedAnswer {
+): (query: unknown) => Entry {
   const entries = new Map<string, Entry>();
 
   return (query) => {
@@ -24,16 +26,21 @@ export function cacheAnswers(
     const states = route.views.map(context.read);
     const second = Math.floor(context.clock() / SECOND);
     const kept = entries.get(key);
-    if (
+    const isCurrent =
       kept?.second === second &&
-      kept.states.every((state, index) => state === states[index])
-    )
-      return kept.answer;
+      kept.states.every((state, index) => state === states[index]);
+    if (isCurrent) return kept;
 
     const json = JSON.stringify(route.answer(query, context));
-    const answer =
-      kept?.answer.json === json ? kept.answer : prepareAnswer(json);
-    entries.set(key, { states, second, answer });
-    return answer;
+    const answer = kept?.json === json ? kept : prepareAnswer(json);
+    const headers = Object.entries({
+      ...publicHeaders(context),
+      'cache-control': `public, max-age=${route.maxAgeSeconds}`,
+      etag: `W/${answer.etag}`,
+      vary: 'Accept-Encoding',
+    }).flat();
+    const entry = { ...answer, headers, states, second };
+    entries.set(key, entry);
+    return entry;
   };
 }

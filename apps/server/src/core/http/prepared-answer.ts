@@ -16,20 +16,36 @@ const ENCODERS = {
 
 type Encoding = keyof typeof ENCODERS;
 
+interface Encoded {
+  body: Buffer;
+  /** Names and values in turn, as `writeHead` takes them. */
+  headers: string[];
+}
+
 /** A JSON answer that is compressed at most once in each encoding. */
 export interface PreparedAnswer {
   json: string;
   /** From the content alone, so that every process gives the same. */
   etag: string;
-  bodyIn: (encoding: Encoding) => Buffer;
+  encodedIn: (encoding: Encoding) => Encoded;
+}
+
+function encode(json: string, encoding: Encoding): Encoded {
+  const body = ENCODERS[encoding](json);
+  const headers = {
+    'content-type': 'application/json; charset=utf-8',
+    'content-length': String(body.length),
+    ...(encoding !== 'identity' && { 'content-encoding': encoding }),
+  };
+  return { body, headers: Object.entries(headers).flat() };
 }
 
 export function prepareAnswer(json: string): PreparedAnswer {
-  const bodies: Partial<Record<Encoding, Buffer>> = {};
+  const kept: Partial<Record<Encoding, Encoded>> = {};
   return {
     json,
     etag: `"${hash('sha1', json, 'base64url')}"`,
-    bodyIn: (encoding) => (bodies[encoding] ??= ENCODERS[encoding](json)),
+    encodedIn: (encoding) => (kept[encoding] ??= encode(json, encoding)),
   };
 }
 

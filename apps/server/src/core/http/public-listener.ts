@@ -1,12 +1,10 @@
-import { SCHEDULE_VERSION_HEADER } from '@jodi/railway/wire';
 import type { FastifyInstance } from 'fastify';
 import { liveDataUnavailable } from '../database/failures';
 import { cacheAnswers } from './answer-cache';
 import { createListener, type ListenerOptions } from './listener';
 import { encodingFor } from './prepared-answer';
+import { publicHeaders } from './public-headers';
 import type { PublicRoute } from './public-route';
-
-const EXPOSED_HEADERS = `Age, Date, ETag, ${SCHEDULE_VERSION_HEADER}`;
 
 const PREFLIGHT_HEADERS = {
   'access-control-allow-headers': '*',
@@ -21,36 +19,32 @@ export function createPublicListener(
   const { context, isFresh } = options.store;
   const app = createListener(options);
 
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply
-      .header('access-control-allow-origin', '*')
-      .header('access-control-expose-headers', EXPOSED_HEADERS)
-      .header('date', new Date(context.clock()).toUTCString())
-      .header(SCHEDULE_VERSION_HEADER, context.network.meta.version);
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.headers(publicHeaders(context));
     done();
   });
 
   for (const route of routes) {
     const answerTo = cacheAnswers(route, context);
-    const cacheControl = `public, max-age=${route.maxAgeSeconds}`;
     const schema = { querystring: route.query };
 
-    app.get(route.path, { schema }, ({ query, headers }, reply) => {
+    app.get(route.path, { schema }, (request, reply) => {
       if (route.isLive && !isFresh(route.views)) throw liveDataUnavailable();
 
-      const { etag, bodyIn } = answerTo(query);
-      reply
-        .header('cache-control', cacheControl)
-        .header('etag', `W/${etag}`)
-        .header('vary', 'Accept-Encoding');
-      if (headers['if-none-match']?.includes(etag)) {
-        reply.code(304).send();
+      const { etag, headers, encodedIn } = answerTo(request.query);
+      // The answer is ready to the byte, so Fastify has nothing to add.
+      const response = reply.hijack().raw;
+      if (request.headers['if-none-match']?.includes(etag)) {
+        response.writeHead(304, headers).end();
         return;
       }
 
-      const encoding = encodingFor(headers['accept-encoding']);
-      if (encoding !== 'identity') reply.header('content-encoding', encoding);
-      reply.type('application/json; charset=utf-8').send(bodyIn(encoding));
+      const encoded = encodedIn(
+        encodingFor(request.headers['accept-encoding']),
+      );
+      response
+        .writeHead(200, headers.concat(encoded.headers))
+        .end(encoded.body);
     });
 
     app.options(route.path, (_request, reply) =>
