@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { withDatabase } from '../core/database/with-database';
 import { aReport, aServer, aSharedServer } from '../test/builders';
 
 const server = await aSharedServer();
@@ -36,6 +38,22 @@ test('a key that calls too often is refused, but no other, and no rider', async 
   ]);
   expect((await send(await strict.createKey('full'))).status).toBe(204);
   expect(await fourTimes(() => strict.rows('/live/commuter'))).toHaveLength(4);
+});
+
+test('a queue at the operator listener does not leave riders stale', async () => {
+  const busy = await aServer();
+  await busy.ops('cancel', '47188', '--date', '2027-01-21');
+
+  const queue = await withDatabase(busy.databaseUrl, async (db) => {
+    await sql`begin; lock table keys`.execute(db);
+    const waiting = Array.from({ length: 10 }, () =>
+      busy.operator('GET', '/status', undefined, 'guess'),
+    );
+    await busy.setTime('2027-01-14 00:00');
+    expect(await busy.rows('/live/commuter')).toHaveLength(1);
+    return waiting;
+  });
+  await Promise.all(queue);
 });
 
 test('JSON sent as a form is told which header it lacks', async () => {

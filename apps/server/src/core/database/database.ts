@@ -33,6 +33,7 @@ function limitHolding(pool: pg.Pool, timeout: number): void {
 export function openDatabase(
   url: string,
   timeouts: { connect: number; hold?: number },
+  mostConnections = 1,
 ): Database {
   const pool = new pg.Pool({
     connectionString: url,
@@ -40,7 +41,7 @@ export function openDatabase(
     // A process that is cut off must not keep its locks from the others.
     idle_in_transaction_session_timeout: timeouts.hold,
     types,
-    max: 5,
+    max: mostConnections,
     idleTimeoutMillis: 30_000,
   });
   pool.on('error', ignoreError);

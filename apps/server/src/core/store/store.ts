@@ -30,7 +30,10 @@ export async function openStore(
   { databaseUrl, clock, network, limits, log }: StoreOptions,
 ): Promise<Store> {
   const { databaseTimeout: timeout, reloadEvery, staleAfter } = limits;
-  const db = openDatabase(databaseUrl, { connect: timeout, hold: timeout });
+  const timeouts = { connect: timeout, hold: timeout };
+  const db = openDatabase(databaseUrl, timeouts, 5);
+  // Views load apart, so that no queue of writers can leave riders stale.
+  const viewsDb = openDatabase(databaseUrl, timeouts, 3);
   const held = new Map<string, HeldView>();
 
   const context: Context = {
@@ -58,12 +61,15 @@ export async function openStore(
   async function close(): Promise<void> {
     clearInterval(timer);
     await subscription.close();
-    await db.destroy();
+    await Promise.all([db.destroy(), viewsDb.destroy()]);
   }
 
   try {
     for (const view of views) {
-      held.set(view.name, await holdView(view, context, log));
+      held.set(
+        view.name,
+        await holdView(view, { ...context, db: viewsDb }, log),
+      );
     }
   } catch (error) {
     await close();
