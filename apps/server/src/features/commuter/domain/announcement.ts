@@ -1,17 +1,11 @@
 import type { Network, ScheduledStop } from '@jodi/railway/network';
-import type { RunId } from '@jodi/railway/runs';
 import type { Instant } from '@jodi/railway/time';
 import { Refusal } from '../../../core/refusal';
 import type { Change, Disruption } from './disruption';
 import { SILENT_RUNS_STAY } from './live-run';
-import {
-  callIndexOf,
-  planRun,
-  scheduledEndOf,
-  type FindPlan,
-  type Plan,
-} from './plan';
+import { planRun, scheduledEndOf, type FindPlan } from './plan';
 import { datesIn, describeDates, type RunRange } from './run-range';
+import { checkShortRun } from './short-run';
 import { special } from './special';
 
 /** What an operator says of a train. */
@@ -40,33 +34,6 @@ function finderIn({ network, disruptions }: Situation): FindPlan {
     );
 }
 
-function checkShortRun(made: Disruption, situation: Situation): void {
-  const { trainNo, serviceDate, change } = made;
-  if (!('stationId' in change)) return;
-
-  const disruptions = [...situation.disruptions, made].filter(
-    (each) => each.change.kind !== 'cancelled',
-  );
-  const plan = finderIn({ ...situation, disruptions })(made);
-  const index = plan && callIndexOf(plan, change.stationId);
-  if (!plan || index === undefined) {
-    throw new Refusal(`Train ${trainNo} does not stop at ${change.stationId}`);
-  }
-
-  const [verb, usualIndex] =
-    change.kind === 'ends-at' ? ['ends', plan.calls.length - 1] : ['starts', 0];
-  if (index === usualIndex) {
-    throw new Refusal(
-      `Train ${trainNo} ${verb} at ${change.stationId} by the timetable. To restore that, undo its short run.`,
-    );
-  }
-  if (plan.calls.filter((call) => !call.isCancelled).length < 2) {
-    throw new Refusal(
-      `Train ${trainNo} would serve fewer than two stations on ${serviceDate}. Cancel it instead.`,
-    );
-  }
-}
-
 /**
  * One disruption for each date on which the train has yet to finish its run.
  *
@@ -76,31 +43,27 @@ export function disruptionsMade(
   announcement: Announcement,
   situation: Situation,
 ): Disruption[] {
-  const { trainNo, change } = announcement;
+  const { trainNo, change: wanted } = announcement;
   const { network, now } = situation;
-  const findPlan = finderIn(situation);
-  const dates = datesIn(announcement, findPlan, now);
+  const dates = datesIn(announcement, finderIn(situation), now);
+  // A cancellation may be undone, so the run has to make sense without it.
+  const others = situation.disruptions.filter(
+    ({ change }) => change.kind !== 'cancelled',
+  );
 
-  const disruptionOf = (id: RunId): Disruption => ({
-    ...id,
-    change:
-      change.kind === 'special' ? special(id, change.stops, network) : change,
-    announcedAt: now,
+  const runs = dates.flatMap((serviceDate) => {
+    const id = { trainNo, serviceDate };
+    const change =
+      wanted.kind === 'special' ? special(id, wanted.stops, network) : wanted;
+    const made = { ...id, change, announcedAt: now };
+    const plan = finderIn({ ...situation, disruptions: [...others, made] })(id);
+    if (!plan) return [];
+
+    if ('stationId' in change) checkShortRun(plan, change);
+    return { made, isOver: now > scheduledEndOf(plan) + SILENT_RUNS_STAY };
   });
-  const planOf = (made: Disruption): Plan | undefined =>
-    change.kind === 'special' ? planRun(made, network, [made]) : findPlan(made);
-
-  const runs = dates
-    .map((serviceDate) => disruptionOf({ trainNo, serviceDate }))
-    .flatMap((made) => {
-      const plan = planOf(made);
-      return plan ? { made, end: scheduledEndOf(plan) } : [];
-    });
-  const ahead = runs
-    .filter(({ end }) => now <= end + SILENT_RUNS_STAY)
-    .map(({ made }) => made);
-  for (const made of ahead) checkShortRun(made, situation);
-  if (ahead.length > 0) return ahead;
+  const ahead = runs.filter(({ isOver }) => !isOver);
+  if (ahead.length > 0) return ahead.map(({ made }) => made);
 
   if (runs.length === 0 && !network.trip(trainNo)) {
     throw new Refusal(`Train ${trainNo} is unknown`);
