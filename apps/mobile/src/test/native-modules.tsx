@@ -13,6 +13,15 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: class extends jest.requireActual('react').Component {
+    animateToRegion = jest.fn();
+    render = () => this.props.children;
+  },
+  Marker: ({ children }) => children,
+  Polyline: () => null,
+}));
 
 // The dropdown opens only once it knows where it is.
 jest

@@ -1,4 +1,5 @@
 export const map = {
+  find: { en: 'Find', hi: 'खोजें', te: 'వెతకండి' },
   findStation: { en: 'Find a station', hi: 'स्टेशन खोजें', te: 'స్టేషన్ వెతకండి' },
   description: {
     en: 'Map of the MMTS routes. The list of routes has the same stations and trains.',

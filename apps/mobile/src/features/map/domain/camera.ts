@@ -17,7 +17,9 @@ const FURTHEST = 5;
 const CLOSEST = 200;
 const NEAR_ENOUGH = 20;
 const LEVELS_PER_DOUBLING = 4;
-const MARGIN = { width: 32, height: 220 };
+const MARGIN = { width: 76, height: 220 };
+// Most stations are in the east, and their names need the room.
+const OVERVIEW_SHIFT = { x: -20, y: -20 };
 
 const NETWORK = boxAround(network.stations.map(spotOf));
 export const TWIN_CITIES = boxAround(
@@ -39,7 +41,7 @@ export function overview({ width, height }: Size): Camera {
     (width - MARGIN.width) / TWIN_CITIES.width,
     (height - MARGIN.height) / TWIN_CITIES.height,
   );
-  return lookingAt(TWIN_CITIES, Math.max(FURTHEST, scale));
+  return lookingAt(TWIN_CITIES, Math.max(FURTHEST, scale), OVERVIEW_SHIFT);
 }
 
 /** Puts a place, if there is one, in the middle of what can be seen. */
@@ -89,7 +91,9 @@ export function zoomed(
   focus: Spot = { x: 0, y: 0 },
 ): Camera {
   'worklet';
-  const scale = clamp(camera.scale * factor, FURTHEST, CLOSEST);
+  // A street map can be pinched closer than our own.
+  const closest = Math.max(CLOSEST, camera.scale);
+  const scale = clamp(camera.scale * factor, FURTHEST, closest);
   const growth = scale / camera.scale - 1;
   return panned(
     { ...camera, scale },

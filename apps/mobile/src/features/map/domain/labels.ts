@@ -1,6 +1,6 @@
 import type { StationId } from '@jodi/railway/network';
 import { TWIN_CITIES, type Camera } from './camera';
-import type { Line } from './lines';
+import { LAKE, type Line } from './lines';
 import { overlap, type Box, type Size, type Spot } from './plane';
 import type { StationMark } from './station-marks';
 
@@ -58,8 +58,8 @@ export function placeLabels(
     height: side,
   });
   const discs = stations.map((station) => square(station, station.radius * 2));
-  const track = lines.flatMap(({ spots }) =>
-    spots.map((spot) => square(spot, LINE_CLEARANCE)),
+  const drawn = [...LAKE, ...lines.flatMap(({ spots }) => spots)].map((spot) =>
+    square(spot, LINE_CLEARANCE),
   );
   const selected = stations.filter(({ stationId }) => stationId === selectedId);
   const taken: Box[] = [
@@ -78,13 +78,12 @@ export function placeLabels(
     if (!size) continue;
 
     const around = square(station, 2 * (station.radius + GAP + size.width));
-    const nearTrack = track.filter((each) => overlap(each, around));
+    const nearby = drawn.filter((each) => overlap(each, around));
     const mustShow = station.isMajor || station.stationId === selectedId;
     const [best] = SIDES.map((side) => {
       const label = labelOn(side, station, size);
       const box = { ...size, x: around.x + label.x, y: around.y + label.y };
-      const harm =
-        countUnder(box, nearTrack) + countUnder(box, discs) * DISC_HARM;
+      const harm = countUnder(box, nearby) + countUnder(box, discs) * DISC_HARM;
       return { label, box, harm };
     })
       .filter(

@@ -1,6 +1,11 @@
 import type { Planner } from '@jodi/railway/journeys';
 import type { StationId } from '@jodi/railway/network';
-import { minutesBetween, type Instant } from '@jodi/railway/time';
+import {
+  MINUTE,
+  minutesBetween,
+  type Instant,
+  type TimeWindow,
+} from '@jodi/railway/time';
 
 /** How soon a rider can be at a station, waits included. */
 export interface Arrival {
@@ -15,6 +20,11 @@ export type Reach = ReadonlyMap<StationId, Arrival>;
 export const REACH_BANDS = [15, 30, 60, 120] as const;
 
 export type ReachBand = (typeof REACH_BANDS)[number];
+
+/** The time whose trains can matter. */
+export function reachWindow(now: Instant): TimeWindow {
+  return { start: now, end: now + Math.max(...REACH_BANDS) * MINUTE };
+}
 
 export function reachFrom(
   planner: Planner,

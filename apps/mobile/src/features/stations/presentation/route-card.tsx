@@ -56,7 +56,8 @@ export function RouteCard({
       </Tappable>
       <Collapsible
         collapsed={!isOpen}
-        renderChildrenCollapsed={false}
+        // Without this it would draw nothing in a card that starts open.
+        renderChildrenCollapsed={isOpen}
         duration={useReducedMotion() ? 0 : 200}
       >
         <View aria-hidden={!isOpen} style={styles.details}>

@@ -1,22 +1,23 @@
 import { network } from '@jodi/railway/bundled/network';
-import { runKey, type Run } from '@jodi/railway/runs';
+import { runKey } from '@jodi/railway/runs';
 import type { ReactNode } from 'react';
 import type { Trains } from '@/features/trains';
 import type { Selection } from '../map-screen/use-selection';
+import { useFocusReturn } from './focus';
 import { StationPage } from './station-page';
 import { TrainPage } from './train-page';
 
 interface Props {
   selection: Selection;
   trains: Trains;
-  runs: readonly Run[];
 }
 
 /** Goes from a station's departures to one train's stops, and back. */
-export function Details({ selection, trains, runs }: Props): ReactNode {
-  const { highlight, choose, closeDetails } = selection;
+export function Details({ selection, trains }: Props): ReactNode {
+  const { runs, highlight, choose, closeDetails } = selection;
   const { stationId, run } = highlight;
   const station = network.station(stationId ?? '');
+  useFocusReturn();
 
   if (run) {
     return (

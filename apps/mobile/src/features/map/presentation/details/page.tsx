@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { IconButton } from '@/core/components/icon-button';
 import { Column } from '@/core/components/layout';
 import { FixedBody, ScrollBody } from '@/core/components/scroll-body';
@@ -10,6 +10,7 @@ import { useLocale } from '@/core/i18n/locale';
 import { radius, space } from '@/core/theme/tokens';
 import { themedStyles } from '@/core/theme/use-colors';
 import { useIsCramped } from '@/core/theme/use-is-cramped';
+import { useFocusOnArrival } from './focus';
 
 export interface PageActions {
   onBack?: () => void;
@@ -34,12 +35,7 @@ export function Page({
   const styles = useStyles();
   // With large type, a header that stayed put would leave no room to scroll.
   const isCramped = useIsCramped();
-  const start = useRef<View>(null);
-
-  // The button that led here is gone, and the keyboard's place with it.
-  useEffect(() => {
-    if (Platform.OS === 'web') start.current?.focus();
-  }, []);
+  const start = useFocusOnArrival(title);
 
   const header = (
     <View

@@ -12,9 +12,10 @@ import { isToCome } from '@/features/journeys';
 import { stationName } from '@/features/stations';
 import { RideRow, type Trains } from '@/features/trains';
 import { eachWay, ridesFrom } from '../../domain/departures';
+import { routesAt } from '../../domain/lanes';
 import type { Choice } from '../../domain/scene';
+import { RouteKey } from '../marks/route-key';
 import { Page, type PageActions } from './page';
-import { RouteChips } from './route-chips';
 
 interface Props extends PageActions {
   station: Station;
@@ -49,7 +50,7 @@ export function StationPage({
         </Text>
       }
     >
-      <RouteChips stationId={station.id} />
+      <RouteKey routes={routesAt(station.id)} size="caption" />
       <Button
         look="filled"
         label={t('map.setAsFrom')}

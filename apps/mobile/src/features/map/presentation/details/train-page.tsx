@@ -42,7 +42,12 @@ export function TrainPage({
         </Text>
       }
     >
-      <StopTimeline skipsPassed run={run} now={trains.now} pair={{ fromId }} />
+      <StopTimeline
+        skipsPassed={run.status.kind !== 'finished'}
+        run={run}
+        now={trains.now}
+        pair={{ fromId }}
+      />
     </Page>
   );
 }

@@ -1,4 +1,3 @@
-import type { Run } from '@jodi/railway/runs';
 import {
   useDeferredValue,
   useEffect,
@@ -23,7 +22,6 @@ import type { ViewChoice } from './use-view-choice';
 
 interface Props {
   handle: RefObject<MapHandle | null>;
-  runs: readonly Run[];
   selection: Selection;
   viewChoice: ViewChoice;
   size: Size;
@@ -33,13 +31,12 @@ interface Props {
 /** Builds the scene, second by second, and keeps what is chosen in sight. */
 export function LiveMap({
   handle,
-  runs,
   selection,
   viewChoice,
   size,
   covered,
 }: Props): ReactNode {
-  const { highlight, hasDetails, choose } = selection;
+  const { runs, highlight, hasDetails, choose } = selection;
   const { stationId, run } = highlight;
   const [reported, setCamera] = useState(() =>
     showing(overview(size), placeOf(highlight, []), covered),

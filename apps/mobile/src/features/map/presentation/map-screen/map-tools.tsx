@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { Dialog } from '@/core/components/dialog';
 import { IconButton } from '@/core/components/icon-button';
+import { Column } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { useLocale } from '@/core/i18n/locale';
 import { Credits } from '@/features/about';
@@ -20,7 +21,7 @@ export function MapTools({ onZoom }: Props): ReactNode {
   const [isAboutOpen, setIsAboutOpen] = useState(false);
   const company = streetMapProvider();
   return (
-    <>
+    <Column gap="s">
       <Floating>
         <IconButton
           icon={Plus}
@@ -54,6 +55,6 @@ export function MapTools({ onZoom }: Props): ReactNode {
           )}
         </Dialog>
       )}
-    </>
+    </Column>
   );
 }

@@ -1,4 +1,3 @@
-import type { StationId } from '@jodi/railway/network';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -17,15 +16,17 @@ import { Floating } from './floating';
 import type { Selection } from './use-selection';
 
 interface Props {
-  stationId: StationId;
   selection: Selection;
 }
 
 /** What the colours mean and, once the sheet is closed, the way back to it. */
-export function ReachLegend({ stationId, selection }: Props): ReactNode {
+export function ReachLegend({ selection }: Props): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const isCramped = useIsCramped();
+  const { stationId, reach } = selection.highlight;
+  if (!stationId || !reach) return null;
+
   const station = stationName(locale, stationId);
   const bands = REACH_BANDS.map((band) => formatDuration(t, band)).join(', ');
 

@@ -5,15 +5,18 @@ import {
   ScrollView,
   StyleSheet,
   useWindowDimensions,
+  View,
 } from 'react-native';
 import { ListRow } from '@/core/components/list-row';
 import { Note } from '@/core/components/note';
+import { ProgressStrip } from '@/core/components/progress-strip';
 import { SearchField } from '@/core/components/search-field';
 import { Text } from '@/core/components/text';
 import { useLocale } from '@/core/i18n/locale';
 import { sentence } from '@/core/i18n/phrases';
 import { MenuButton } from '@/core/navigation/menu-button';
-import { space } from '@/core/theme/tokens';
+import { radius, space } from '@/core/theme/tokens';
+import { useIsCramped } from '@/core/theme/use-is-cramped';
 import { findStations } from '@/features/station-picker';
 import type { Choice } from '../../domain/scene';
 import { Floating } from './floating';
@@ -21,13 +24,14 @@ import { Floating } from './floating';
 interface Props {
   /** Shown at the field's end while nothing is typed. */
   tool: ReactNode;
+  isLoading: boolean;
   onChoose: (choice: Choice) => void;
 }
 
 const MOST_MATCHES = 5;
 const ABOVE_KEYBOARD = 0.35;
 
-export function StationSearch({ tool, onChoose }: Props): ReactNode {
+export function StationSearch({ tool, isLoading, onChoose }: Props): ReactNode {
   const { t, local } = useLocale();
   const { height } = useWindowDimensions();
   const [query, setQuery] = useState('');
@@ -44,6 +48,7 @@ export function StationSearch({ tool, onChoose }: Props): ReactNode {
     <Floating>
       <SearchField
         label={t('map.findStation')}
+        placeholder={t(useIsCramped() ? 'map.find' : 'map.findStation')}
         value={query}
         leading={<MenuButton />}
         {...(query === '' && { trailing: tool })}
@@ -53,6 +58,7 @@ export function StationSearch({ tool, onChoose }: Props): ReactNode {
           choose(findStations(nativeEvent.text)[0])
         }
       />
+      <View style={styles.edge}>{isLoading && <ProgressStrip />}</View>
       {query.trim() !== '' && (
         <ScrollView
           style={{ maxHeight: height * ABOVE_KEYBOARD }}
@@ -82,5 +88,6 @@ export function StationSearch({ tool, onChoose }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  edge: { marginHorizontal: radius.control },
   matches: { paddingHorizontal: space.l, paddingVertical: space.xs },
 });

@@ -1,15 +1,18 @@
 import { network } from '@jodi/railway/bundled/network';
 import type { StationId } from '@jodi/railway/network';
 import { runKey, type Run } from '@jodi/railway/runs';
-import type { Instant } from '@jodi/railway/time';
+import { DAY } from '@jodi/railway/time';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useLinkCode } from '@/core/navigation/use-link-param';
 import { plannerFor } from '@/features/journeys';
-import { reachFrom } from '../../domain/reach';
+import type { Trains } from '@/features/trains';
+import { reachFrom, reachWindow } from '../../domain/reach';
 import type { Choice, Highlight } from '../../domain/scene';
 
 export interface Selection {
+  /** Those that can be chosen. */
+  runs: readonly Run[];
   highlight: Highlight;
   /** A station stays chosen when its sheet closes, to explore its reach. */
   hasDetails: boolean;
@@ -24,18 +27,24 @@ interface Details {
   closedId?: StationId;
 }
 
+// Some outer stations see no train from Friday night until Monday.
+const LOOK_AHEAD = 3 * DAY;
+
 /** The chosen station, which lives in the link, and the chosen train. */
-export function useSelection(runs: readonly Run[], now: Instant): Selection {
+export function useSelection({ now, runsDuring }: Trains): Selection {
   const stationId = network.station(useLinkCode('station') ?? '')?.id;
   const [details, setDetails] = useState<Details>({});
-  const run = runs.find((each) => runKey(each) === details.runKey);
 
   return useMemo(() => {
+    const runs = runsDuring({ start: now, end: now + LOOK_AHEAD });
+    const run = runs.find((each) => runKey(each) === details.runKey);
     const reach =
       stationId && !run
-        ? reachFrom(plannerFor(runs), stationId, now)
+        ? reachFrom(plannerFor(runsDuring(reachWindow(now))), stationId, now)
         : undefined;
+
     return {
+      runs,
       highlight: { stationId, reach, run },
       hasDetails: Boolean(run ?? (stationId && stationId !== details.closedId)),
       choose(choice) {
@@ -46,5 +55,5 @@ export function useSelection(runs: readonly Run[], now: Instant): Selection {
       closeDetails: () => setDetails({ closedId: stationId }),
       clear: () => router.setParams({ station: undefined }),
     };
-  }, [details, now, run, runs, stationId]);
+  }, [details, now, runsDuring, stationId]);
 }

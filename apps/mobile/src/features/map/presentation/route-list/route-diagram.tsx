@@ -1,5 +1,5 @@
 import type { Route } from '@jodi/railway/network';
-import { runKey, type Run } from '@jodi/railway/runs';
+import { runKey } from '@jodi/railway/runs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/core/components/layout';
@@ -24,7 +24,6 @@ import { TrainBadge } from '../marks/train-badge';
 interface Props {
   route: Route;
   trains: Trains;
-  runs: readonly Run[];
   selection: Selection;
 }
 
@@ -33,7 +32,7 @@ type RowProps<Key extends string> = Props &
 
 /** A route as a straight line, with its stations and the trains between them. */
 export function RouteDiagram(props: Props): ReactNode {
-  return diagramOf(props.route, props.runs).map((row) =>
+  return diagramOf(props.route, props.selection.runs).map((row) =>
     'run' in row ? (
       <TrainRow key={runKey(row.run)} {...props} {...row} />
     ) : (

@@ -1,5 +1,4 @@
 import { network } from '@jodi/railway/bundled/network';
-import type { Run } from '@jodi/railway/runs';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -18,7 +17,6 @@ import { RouteDiagram } from './route-diagram';
 
 interface Props {
   trains: Trains;
-  runs: readonly Run[];
   selection: Selection;
   excuse: ViewChoice['excuse'];
 }
@@ -26,15 +24,13 @@ interface Props {
 /** The map as a list: without tiles, and for screen readers and keyboards. */
 export function RouteList({ excuse, ...props }: Props): ReactNode {
   const { t } = useLocale();
-  const { stationId, reach } = props.selection.highlight;
-  const [openRoute] = routesAt(stationId ?? '');
+  const { stationId } = props.selection.highlight;
+  const [openRoute] = stationId ? routesAt(stationId) : network.routes;
   return (
     <Column grow style={styles.list}>
       <ScrollBody>
         {excuse && <Banner icon={MapIcon} message={t(`map.${excuse}`)} />}
-        {stationId && reach && (
-          <ReachLegend stationId={stationId} selection={props.selection} />
-        )}
+        <ReachLegend selection={props.selection} />
         {network.routes.map((route) => (
           <RouteCard
             key={route.id}

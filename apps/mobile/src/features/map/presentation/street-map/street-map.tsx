@@ -65,7 +65,10 @@ export function StreetMap({
       moveOnMarkerPress={false}
       showsPointsOfInterests={false}
       onMapLoaded={() => setIsAwaitingTiles(false)}
-      onRegionChangeComplete={(region) => onCamera(cameraOf(region, size))}
+      onRegionChangeComplete={(region) => {
+        // A map that is not laid out yet spans nothing.
+        if (region.longitudeDelta > 0) onCamera(cameraOf(region, size));
+      }}
     >
       <RouteLines layout={layout} highlight={highlight} />
       <StationMarkers

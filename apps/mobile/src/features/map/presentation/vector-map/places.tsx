@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 import { Text } from '@/core/components/text';
 import { useLocale } from '@/core/i18n/locale';
@@ -14,8 +14,9 @@ interface Props extends Omit<Scene, 'trains'> {
   scale: DerivedValue<number>;
 }
 
-const OPEN_WATER = { x: 0, y: 0, widthKm: 1.6 };
-const LAKE_NAMED_FROM_SCALE = 45;
+const OPEN_WATER = { x: 0, y: 0 };
+const LAKE_NAME: Box = { x: 0, y: 0, width: 240, height: 16 };
+const LAKE_NAMED_FROM_SCALE = 53;
 
 function over({ x, y, width, height }: Box): ViewStyle {
   return {
@@ -39,8 +40,8 @@ export const Places = memo(function Places({
     <>
       {layout.scale >= LAKE_NAMED_FROM_SCALE && (
         <Pin at={OPEN_WATER} scale={scale}>
-          <View style={{ width: OPEN_WATER.widthKm * layout.scale }}>
-            <Text centered size="mapLabel" color="onWater" style={styles.lake}>
+          <View style={over(LAKE_NAME)}>
+            <Text centered size="mapLabel" color="onWater">
               {t('map.lake')}
             </Text>
           </View>
@@ -73,5 +74,3 @@ export const Places = memo(function Places({
     </>
   );
 });
-
-const styles = StyleSheet.create({ lake: { flexShrink: 0 } });

@@ -13,6 +13,8 @@ import { GLIDE_MS, type MapHandle } from '../map-view';
 /** A camera that moves without React: no frame of a gesture renders anything. */
 export interface MovingCamera extends MapHandle {
   shown: SharedValue<Camera>;
+  /** While a finger is on the map, it has not come to rest. */
+  isHeld: SharedValue<boolean>;
   /** Moves at once, from where it is seen to be. */
   jump: MapHandle['glide'];
 }
@@ -28,15 +30,17 @@ export function useCamera(
   const shown = useSharedValue(first);
   // Glides start from here, so that two quick presses zoom twice as far.
   const goal = useSharedValue(first);
+  const isHeld = useSharedValue(false);
   const stillness = useSharedValue(1);
 
   useAnimatedReaction(
-    () => ({ ...shown.get() }),
+    () => ({ ...shown.get(), isHeld: isHeld.get() }),
     (camera, previous) => {
       if (!previous) return;
       if (levelOf(camera.scale) !== levelOf(previous.scale))
         scheduleOnRN(report, camera);
       stillness.set(0);
+      if (camera.isHeld) return;
       stillness.set(
         withTiming(1, REST, (hasRested) => {
           if (hasRested) scheduleOnRN(report, camera);
@@ -48,6 +52,7 @@ export function useCamera(
   return useMemo(
     () => ({
       shown,
+      isHeld,
       jump: (change) => {
         'worklet';
         const camera = change(shown.get());
@@ -61,6 +66,6 @@ export function useCamera(
         shown.set(withTiming({ ...camera }, GLIDE));
       },
     }),
-    [goal, shown],
+    [goal, isHeld, shown],
   );
 }

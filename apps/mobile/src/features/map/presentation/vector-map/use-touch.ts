@@ -10,7 +10,7 @@ const FLING_SECONDS = 0.1;
 
 /** Drag and fling, pinch, double tap and tap. */
 export function useTouch(
-  { shown, jump, glide }: MovingCamera,
+  { shown, isHeld, jump, glide }: MovingCamera,
   { width, height }: Size,
   onTap: (place: Spot, scale: number) => void,
 ): ComposedGesture {
@@ -22,6 +22,7 @@ export function useTouch(
 
     const drag = Gesture.Pan()
       .averageTouches(true)
+      .onStart(() => isHeld.set(true))
       .onChange(({ changeX: x, changeY: y }) =>
         jump((camera) => panned(camera, { x, y })),
       )
@@ -31,7 +32,8 @@ export function useTouch(
           y: velocityY * FLING_SECONDS,
         };
         glide((camera) => panned(camera, fling));
-      });
+      })
+      .onFinalize(() => isHeld.set(false));
 
     const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) =>
       jump((camera) => zoomed(camera, scaleChange, fromMiddle(focalX, focalY))),
@@ -57,5 +59,5 @@ export function useTouch(
       Gesture.Simultaneous(drag, pinch),
       Gesture.Exclusive(doubleTap, tap),
     );
-  }, [glide, height, jump, onTap, shown, width]);
+  }, [glide, height, isHeld, jump, onTap, shown, width]);
 }

@@ -1,20 +1,21 @@
-import type { StationId } from '@jodi/railway/network';
+import type { Route } from '@jodi/railway/network';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { useLocale } from '@/core/i18n/locale';
+import type { TextSize } from '@/core/theme/text-style';
 import { radius, space } from '@/core/theme/tokens';
 import { useColors } from '@/core/theme/use-colors';
 import { routeColor } from '@/features/stations';
-import { routesAt } from '../../domain/lanes';
 
 interface Props {
-  stationId: StationId;
+  routes: readonly Route[];
+  size: TextSize;
 }
 
-/** A station's routes, each beside a piece of its line. */
-export function RouteChips({ stationId }: Props): ReactNode {
+/** Routes by name, each beside a piece of its line. */
+export function RouteKey({ routes, size }: Props): ReactNode {
   const { t, local } = useLocale();
   const colors = useColors();
   return (
@@ -23,14 +24,14 @@ export function RouteChips({ stationId }: Props): ReactNode {
       gap="m"
       role="list"
       aria-label={t('screens.routes')}
-      style={styles.chips}
+      style={styles.key}
     >
-      {routesAt(stationId).map(({ id, names }) => (
+      {routes.map(({ id, names }) => (
         <Row key={id} gap="xs" role="listitem">
           <View
             style={[styles.swatch, { backgroundColor: colors[routeColor(id)] }]}
           />
-          <Text size="caption">{local(names)}</Text>
+          <Text size={size}>{local(names)}</Text>
         </Row>
       ))}
     </Row>
@@ -38,6 +39,6 @@ export function RouteChips({ stationId }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 2, paddingHorizontal: 2 },
+  key: { rowGap: 2, paddingHorizontal: 2 },
   swatch: { width: space.m, height: space.xs, borderRadius: radius.round },
 });

@@ -1,0 +1,41 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+/** What a person sees of the Route Map, and does to it. */
+export function aMap(page: Page) {
+  async function middleOf(mark: Locator) {
+    const box = await mark.evaluate((each) => each.getBoundingClientRect());
+    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  }
+  const station = (id: string) => page.getByTestId(`station-${id}`);
+
+  return {
+    middleOf,
+    station,
+    picture: page.getByRole('img', { name: /^Map of the MMTS routes/ }),
+    labels: page.getByTestId(/^label-/),
+    train: (trainNo: string) => page.getByTestId(`train-${trainNo}`),
+
+    /** How far apart two stations are drawn, which tells the zoom. */
+    async span() {
+      const [south, east] = await Promise.all([
+        middleOf(station('UR')),
+        middleOf(station('GT')),
+      ]);
+      return east.x - south.x;
+    },
+
+    async tap(mark: Locator) {
+      const { x, y } = await middleOf(mark);
+      await page.mouse.click(x, y);
+    },
+
+    /** Waits for a station to come to a point of the screen. */
+    async expectAt(id: string, point: { x: number; y?: number }) {
+      const offBy = async () => {
+        const { x, y } = await middleOf(station(id));
+        return Math.hypot(x - point.x, y - (point.y ?? y));
+      };
+      await expect.poll(offBy).toBeLessThan(4);
+    },
+  };
+}
