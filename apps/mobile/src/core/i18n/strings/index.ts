@@ -1,4 +1,5 @@
 import { about, privacy } from './about';
+import { articles, links } from './articles';
 import { common, feed, screens } from './common';
 import { limits, sources, topics } from './credits';
 import { fares } from './fares';
@@ -10,6 +11,7 @@ import { routes } from './routes';
 import { saved, settings } from './settings';
 import { stations } from './stations';
 import type { StringTable } from './table';
+import { terminal } from './terminal';
 import { status, time } from './time';
 import { timetable } from './timetable';
 import { trains } from './trains';
@@ -17,12 +19,14 @@ import { trains } from './trains';
 /** Every word of the app. None takes a plural, which Hermes cannot choose. */
 export const strings = {
   about,
+  articles,
   common,
   fares,
   feed,
   home,
   journeys,
   limits,
+  links,
   live,
   map,
   nearest,
@@ -34,6 +38,7 @@ export const strings = {
   sources,
   stations,
   status,
+  terminal,
   time,
   timetable,
   topics,

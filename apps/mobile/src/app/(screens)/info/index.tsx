@@ -1,0 +1,1 @@
+export { InfoScreen as default } from '@/features/articles/presentation/info-screen/info-screen';

@@ -1,0 +1,1 @@
+export { TicketMachinesScreen as default } from '@/features/articles/presentation/ticket-machines-screen';

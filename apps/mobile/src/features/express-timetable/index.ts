@@ -1,0 +1,1 @@
+export { ExpressTimetableDialog } from './presentation/express-timetable-dialog';

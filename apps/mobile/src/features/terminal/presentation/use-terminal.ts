@@ -1,0 +1,41 @@
+import type { TerminalCode } from '@jodi/railway/network';
+import { freshnessAt, type Freshness } from '@jodi/railway/runs';
+import type { Instant } from '@jodi/railway/time';
+import type { TerminalMovement } from '@jodi/railway/wire';
+import { useMemo } from 'react';
+import { useNow } from '@/core/clock/use-now';
+import { useFeed, type Feed } from '@/core/feed/use-feed';
+import { terminalFeeds } from '../data/terminal-feeds';
+import { listedRows } from '../domain/board';
+
+/** How old a terminal's rows are. */
+export interface Age {
+  now: Instant;
+  fetchedAt: Instant;
+  freshness: Freshness;
+}
+
+/** All that the app knows of one terminal at one moment. */
+export interface Terminal {
+  feed: Feed<TerminalMovement>;
+  age: Age;
+  /** Arrivals and departures together. */
+  rows: TerminalMovement[];
+}
+
+/** Polls a terminal for as long as the screen is in view. */
+export function useTerminal(code: TerminalCode): Terminal {
+  const feed = useFeed(terminalFeeds[code]);
+  const { snapshot } = feed;
+  const now = useNow(snapshot && [snapshot.fetchedAt]);
+
+  const known = useMemo(() => {
+    const { rows = [], fetchedAt = now } = snapshot ?? {};
+    const freshness = freshnessAt(now, fetchedAt);
+    return {
+      age: { now, fetchedAt, freshness },
+      rows: listedRows(rows, freshness, now),
+    };
+  }, [snapshot, now]);
+  return { feed, ...known };
+}
