@@ -1,7 +1,6 @@
 import { dateAt } from '@jodi/railway/time';
 import type { Article } from '@jodi/railway/wire';
-import { useMemo, type ReactNode } from 'react';
-import Markdown from 'react-native-markdown-display';
+import { lazy, Suspense, useMemo, type ReactNode } from 'react';
 import { Column } from '@/core/components/layout';
 import { Note } from '@/core/components/note';
 import { Text } from '@/core/components/text';
@@ -11,6 +10,9 @@ import { scriptOf } from '@/core/theme/text-style';
 import { useColors } from '@/core/theme/use-colors';
 import { markdownRules } from './markdown-rules';
 import { markdownStyles } from './markdown-styles';
+
+// Two screens use it, so the web build would otherwise load it with Home.
+const Markdown = lazy(() => import('react-native-markdown-display'));
 
 interface Props {
   article: Article;
@@ -33,10 +35,12 @@ export function ArticleBody({ article }: Props): ReactNode {
       <Text bold role="heading" aria-level={2} size="headline">
         {local(article.title)}
       </Text>
-      <Markdown mergeStyle={false} style={styles} rules={markdownRules}>
-        {markdown}
-      </Markdown>
-      <Note text={t('articles.revised', { date })} />
+      <Suspense>
+        <Markdown mergeStyle={false} style={styles} rules={markdownRules}>
+          {markdown}
+        </Markdown>
+        <Note text={t('articles.revised', { date })} />
+      </Suspense>
     </Column>
   );
 }
