@@ -22,6 +22,9 @@ jest.mock('react-native-maps', () => ({
   Marker: ({ children }) => children,
   Polyline: () => null,
 }));
+jest.mock('expo-web-browser', () => ({
+  openBrowserAsync: jest.fn(async () => {}),
+}));
 
 // The dropdown opens only once it knows where it is.
 jest

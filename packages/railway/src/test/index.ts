@@ -1,7 +1,7 @@
 import { network } from '../bundled/network';
 import type { ScheduledTrip } from '../network';
 import { EVERY_DAY, formatIso } from '../time';
-import type { LiveCommuterTrain } from '../wire';
+import type { Article, LiveCommuterTrain, TerminalMovement } from '../wire';
 
 export * from './saved-routes';
 
@@ -61,4 +61,31 @@ export function aCancellation(trainNo: string, serviceDate = WEDNESDAY) {
     serviceDate,
     state: 'cancelled',
   });
+/** A departure from Secunderabad that nobody has reported on. */
+export function aMovement(
+  trainNo: string,
+  scheduled: string,
+  overrides: Partial<TerminalMovement> = {},
+): TerminalMovement {
+  return {
+    trainNo,
+    trainName: { en: 'Express' },
+    terminalCode: 'SC',
+    kind: 'DEP',
+    scheduled: iso(scheduled),
+    expected: null,
+    platform: null,
+    status: 'ONTIME',
+    ...overrides,
+  };
+}
+
+/** An article in English alone. */
+export function anArticle(title: string, body: string): Article {
+  return {
+    id: title.toLowerCase(),
+    title: { en: title },
+    bodyMd: { en: body },
+    updatedAt: iso('09:00'),
+  };
 }

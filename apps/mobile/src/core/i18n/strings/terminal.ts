@@ -51,13 +51,13 @@ export const terminal = {
   },
   looking: {
     en: 'Looking for trains…',
-    hi: 'ट्रेनें खोज रहे हैं…',
+    hi: 'ट्रेनें खोजी जा रही हैं…',
     te: 'రైళ్ల కోసం చూస్తున్నాం…',
   },
   unknown: {
-    en: 'The board needs a connection. You can also call 139 to ask about a train.',
-    hi: 'बोर्ड के लिए कनेक्शन चाहिए। ट्रेन के बारे में 139 पर फोन करके भी पूछ सकते हैं।',
-    te: 'బోర్డు కోసం కనెక్షన్ కావాలి. రైలు గురించి 139కి ఫోన్ చేసి కూడా అడగవచ్చు.',
+    en: 'The board could not be loaded. You can call 139 to ask about a train.',
+    hi: 'बोर्ड लोड नहीं हो सका। ट्रेन के बारे में 139 पर फोन करके पूछ सकते हैं।',
+    te: 'బోర్డు లోడ్ కాలేదు. రైలు గురించి 139కి ఫోన్ చేసి అడగవచ్చు.',
   },
   none: {
     en: 'No trains are listed for the next 24 hours.',

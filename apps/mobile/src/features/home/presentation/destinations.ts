@@ -2,6 +2,7 @@ import type { Href } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Clock from 'lucide-react-native/icons/clock';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import House from 'lucide-react-native/icons/house';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Info from 'lucide-react-native/icons/info';
@@ -20,7 +21,8 @@ export interface Destination {
   name: keyof typeof strings.screens;
   icon: LucideIcon;
   color: ColorName;
-  href: Href;
+  /** Absent for the Express Timetable, which asks before it leaves the app. */
+  href?: Href;
 }
 
 export const HOME: Destination = {
@@ -47,6 +49,7 @@ export const PLAN_AND_LEARN: Destination[] = [
     color: 'late',
     href: '/ticket-machines',
   },
+  { name: 'express', icon: ExternalLink, color: 'slate' },
   { name: 'info', icon: BookOpen, color: 'blue', href: '/info' },
 ];
 

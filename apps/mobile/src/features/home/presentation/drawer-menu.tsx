@@ -1,5 +1,5 @@
 import { router, usePathname } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/core/components/icon';
@@ -8,6 +8,7 @@ import { Text } from '@/core/components/text';
 import { useLocale } from '@/core/i18n/locale';
 import { radius, space } from '@/core/theme/tokens';
 import { themedStyles } from '@/core/theme/use-colors';
+import { ExpressTimetableDialog } from '@/features/express-timetable';
 import {
   HOME,
   PLAN_AND_LEARN,
@@ -25,13 +26,18 @@ export function DrawerMenu({ onClose }: Props): ReactNode {
   const styles = useStyles();
   const pathname = usePathname();
   const { top, bottom, left } = useSafeAreaInsets();
+  const [isAsking, setIsAsking] = useState(false);
 
   // Each section stands directly on Home, so Back always leads there.
   function open({ href }: Destination): void {
+    if (!href) {
+      setIsAsking(true);
+      return;
+    }
     onClose();
     if (href === pathname) return;
-    router.dismissTo(HOME.href);
-    if (href !== HOME.href) router.push(href);
+    router.dismissTo('/');
+    if (href !== '/') router.push(href);
   }
 
   return (
@@ -60,6 +66,9 @@ export function DrawerMenu({ onClose }: Props): ReactNode {
             </Tappable>
           );
         },
+      )}
+      {isAsking && (
+        <ExpressTimetableDialog onClose={() => setIsAsking(false)} />
       )}
     </ScrollView>
   );

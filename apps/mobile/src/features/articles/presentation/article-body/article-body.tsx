@@ -1,6 +1,6 @@
 import { dateAt } from '@jodi/railway/time';
 import type { Article } from '@jodi/railway/wire';
-import { lazy, Suspense, useMemo, type ReactNode } from 'react';
+import { Suspense, useMemo, type ReactNode } from 'react';
 import { Column } from '@/core/components/layout';
 import { Note } from '@/core/components/note';
 import { Text } from '@/core/components/text';
@@ -8,11 +8,9 @@ import { useLocale } from '@/core/i18n/locale';
 import { formatDate } from '@/core/i18n/time-phrases';
 import { scriptOf } from '@/core/theme/text-style';
 import { useColors } from '@/core/theme/use-colors';
+import { Markdown } from './markdown';
 import { markdownRules } from './markdown-rules';
 import { markdownStyles } from './markdown-styles';
-
-// Two screens use it, so the web build would otherwise load it with Home.
-const Markdown = lazy(() => import('react-native-markdown-display'));
 
 interface Props {
   article: Article;

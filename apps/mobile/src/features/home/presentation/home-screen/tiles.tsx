@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/core/components/card';
 import { RoundIcon } from '@/core/components/icon';
@@ -7,6 +7,7 @@ import { Text } from '@/core/components/text';
 import { useLocale } from '@/core/i18n/locale';
 import { radius, space } from '@/core/theme/tokens';
 import { useIsCramped } from '@/core/theme/use-is-cramped';
+import { ExpressTimetableDialog } from '@/features/express-timetable';
 import type { Destination } from '../destinations';
 
 interface Props {
@@ -17,6 +18,7 @@ interface Props {
 export function Tiles({ destinations, isLarge }: Props): ReactNode {
   const { t } = useLocale();
   const width = useIsCramped() ? styles.whole : styles.half;
+  const [isAsking, setIsAsking] = useState(false);
   return (
     <View style={styles.grid}>
       {destinations.map(({ name, icon, color, href }) => (
@@ -24,7 +26,7 @@ export function Tiles({ destinations, isLarge }: Props): ReactNode {
           key={name}
           look="outlined"
           style={[width, isLarge ? styles.large : styles.small]}
-          onPress={() => router.push(href)}
+          onPress={() => (href ? router.push(href) : setIsAsking(true))}
         >
           <RoundIcon icon={icon} color={color} size={36} />
           <Text bold={isLarge} size={isLarge ? 'body' : 'detail'}>
@@ -32,6 +34,9 @@ export function Tiles({ destinations, isLarge }: Props): ReactNode {
           </Text>
         </Card>
       ))}
+      {isAsking && (
+        <ExpressTimetableDialog onClose={() => setIsAsking(false)} />
+      )}
     </View>
   );
 }
