@@ -27,8 +27,7 @@ export function BoardList({
   controls,
   opensAtNextTrain,
 }: Props): ReactNode {
-  const { listRef, onScroll, onHeaderLayout } =
-    useScrollPastHeader<TerminalMovement>();
+  const { listProps, onHeaderLayout } = useScrollPastHeader<TerminalMovement>();
   const [openedAt] = useState(age.now);
   const earlier = opensAtNextTrain
     ? countEarlier(rows, Math.max(openedAt, age.now - STAYS_IN_SIGHT))
@@ -37,8 +36,7 @@ export function BoardList({
   return (
     <FlatList
       {...useScrollProps(feed.refresh)}
-      ref={listRef}
-      onScroll={onScroll}
+      {...listProps}
       data={rows.slice(earlier)}
       keyExtractor={movementKey}
       renderItem={({ item }) => <MovementRow movement={item} age={age} />}

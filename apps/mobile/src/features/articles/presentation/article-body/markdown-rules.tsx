@@ -15,8 +15,8 @@ import { ArticleLink } from './article-link';
 import type { MarkdownStyles } from './markdown-styles';
 
 /** Where a node leads, if it is a link that may be followed. */
-function targetOf({ attributes }: ASTNode): string | undefined {
-  const url = String(attributes.href);
+function targetOf({ type, attributes }: ASTNode): string | undefined {
+  const url = type.endsWith('link') ? String(attributes.href) : '';
   return isOpenable(url) ? url : undefined;
 }
 
@@ -64,14 +64,11 @@ const text: RenderFunction = (
   _children,
   parents,
   styles: MarkdownStyles,
-  inherited?: TextStyle,
+  inherited: TextStyle,
 ) => (
   <Text
     key={key}
-    style={[
-      inherited ?? styles.description,
-      parents.some(targetOf) && styles.openable,
-    ]}
+    style={[inherited, parents.some(targetOf) && styles.openable]}
   >
     {content || ' '}
   </Text>
@@ -108,5 +105,6 @@ export const markdownRules: RenderRules = {
   // A line break in the file is only a space on screen.
   softbreak: text,
   // Loading an image would tell its host who is reading, so it is described.
-  image: text,
+  image: (node, children, parents, styles: MarkdownStyles) =>
+    text(node, children, parents, styles, styles.description),
 };

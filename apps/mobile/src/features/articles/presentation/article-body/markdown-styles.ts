@@ -39,8 +39,6 @@ export function markdownStyles(
     heading6: subheading,
     strong: bold,
     em: { fontStyle: 'italic' },
-    paragraph: {},
-    link: {},
     openable: { color: colors.link, textDecorationLine: 'underline' },
     description: { ...prose, color: colors.muted },
     bullet_list: { gap: space.xs },
@@ -53,7 +51,6 @@ export function markdownStyles(
     code_block: panel,
     fence: panel,
     hr: { height: 1, backgroundColor: colors.hairline },
-    table: {},
     thead: { ...bold, backgroundColor: colors.card },
     tr: {
       flexDirection: 'row',
@@ -62,5 +59,9 @@ export function markdownStyles(
     },
     th: cell,
     td: cell,
+    // Without the library's margins, underline and frame.
+    paragraph: {},
+    link: {},
+    table: {},
   };
 }
