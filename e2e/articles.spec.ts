@@ -6,9 +6,9 @@ import { watchOpenedTabs } from './support/opened-tabs';
 const INFO = '/articles?kind=info';
 
 test('acceptance 6: in Telugu, an untranslated article shows in English', async ({
+  server,
   rider,
   page,
-  server,
 }) => {
   await server.operator('PUT', '/articles/lost', {
     kind: 'info',
@@ -24,9 +24,9 @@ test('acceptance 6: in Telugu, an untranslated article shows in English', async 
 });
 
 test("an operator's edit and withdrawal reach the open app", async ({
+  server,
   rider,
   page,
-  server,
 }) => {
   await rider.open('/info');
   await expect(rider.button(/^Refunds/)).toBeVisible();
@@ -95,10 +95,10 @@ test('HTML stays text, no image loads, and only https and tel are links', async 
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`the articles meet WCAG AA in ${colorScheme}`, async ({
+    server: _server,
     rider,
     page,
     site,
-    server: _server,
   }) => {
     await page.emulateMedia({ colorScheme });
     for (const [link, words] of Object.entries({

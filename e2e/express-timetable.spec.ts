@@ -24,7 +24,7 @@ test('acceptance 12: a dialog names the site, then the browser opens', async ({
   await expect(page).toHaveURL(`${site.url}/`);
 });
 
-test('from the drawer, Escape declines and gives the focus back', async ({
+test('from the drawer, Cancel opens nothing and gives the focus back', async ({
   rider,
   page,
 }) => {
@@ -34,7 +34,7 @@ test('from the drawer, Escape declines and gives the focus back', async ({
   await rider.button('Express Timetable').press('Enter');
   await expect(page.getByRole('dialog')).toBeVisible();
 
-  await page.keyboard.press('Escape');
+  await rider.button('Cancel').press('Enter');
   await expect(rider.button('Express Timetable')).toBeFocused();
   expect(opened).toEqual([]);
 });

@@ -22,9 +22,9 @@ test('acceptance 10: a row with no platform says that none is assigned', async (
 });
 
 test("staff's platform change reaches the screen at the next poll", async ({
+  server,
   rider,
   page,
-  server,
 }) => {
   const charminar = page.getByLabel(/12760/);
   async function announce(command: string) {
@@ -50,9 +50,9 @@ test("staff's platform change reaches the screen at the next poll", async ({
 });
 
 test('the board opens at the next train, and stays where it is scrolled', async ({
+  server,
   rider,
   page,
-  server,
 }) => {
   await server.ops('terminal', 'departed', 'sc', '12728', '17:35');
   const departed = page.getByLabel(/12728.*Departed/);
@@ -70,9 +70,9 @@ test('the board opens at the next train, and stays where it is scrolled', async 
 });
 
 test('by keyboard, a search leads to the terminal that the train uses', async ({
+  server: _server,
   rider,
   page,
-  server: _server,
 }) => {
   await rider.open('/terminal');
   await page.getByRole('textbox').pressSequentially('venkatadri');

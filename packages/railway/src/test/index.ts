@@ -61,6 +61,8 @@ export function aCancellation(trainNo: string, serviceDate = WEDNESDAY) {
     serviceDate,
     state: 'cancelled',
   });
+}
+
 /** A departure from Secunderabad that nobody has reported on. */
 export function aMovement(
   trainNo: string,

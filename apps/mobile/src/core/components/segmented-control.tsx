@@ -79,7 +79,9 @@ const useStyles = themedStyles((colors) => ({
   face: {
     flexGrow: 1,
     justifyContent: 'center',
-    padding: space.xs,
+    paddingVertical: space.xs,
+    // With more, the three terminals would not fit the narrowest phone.
+    paddingHorizontal: 1,
     borderRadius: radius.control - INSET,
   },
   chosen: { backgroundColor: colors.raised, boxShadow: '0 1px 3px #00000029' },

@@ -27,11 +27,12 @@ export function TextField({
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  // Not the line height, which pushes an iOS input's text off centre.
-  const { fontFamily, fontSize } = textStyle(
+  // As `lineHeight`, the line's height would push an iOS input's text off centre.
+  const { fontFamily, fontSize, lineHeight } = textStyle(
     scriptOf(props.value || label),
     'body',
   );
+  const minHeight = Math.max(TOUCH_SIZE, lineHeight);
 
   const input = useRef<TextInput>(null);
   useEffect(() => {
@@ -50,7 +51,7 @@ export function TextField({
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}
         {...props}
-        style={[styles.input, { fontFamily, fontSize }]}
+        style={[styles.input, { fontFamily, fontSize, minHeight }]}
         onFocus={(event) => {
           setIsFocused(true);
           props.onFocus?.(event);
@@ -76,7 +77,6 @@ const useStyles = themedStyles((colors) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: TOUCH_SIZE,
     paddingHorizontal: space.m,
     color: colors.text,
     // The field's border shows the focus.

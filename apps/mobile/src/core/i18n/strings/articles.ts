@@ -8,8 +8,8 @@ export const articles = {
   emergency: { en: 'Emergency', hi: 'आपातकाल', te: 'అత్యవసరం' },
   call: {
     en: 'Call {{number}}',
-    hi: '{{number}} पर फोन करें',
-    te: '{{number}}కి ఫోన్ చేయండి',
+    hi: 'फोन करें: {{number}}',
+    te: 'ఫోన్ చేయండి: {{number}}',
   },
   topics: { en: 'Good to know', hi: 'काम की जानकारी', te: 'తెలుసుకోవాల్సినవి' },
   none: {

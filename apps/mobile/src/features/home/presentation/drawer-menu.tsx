@@ -28,7 +28,7 @@ export function DrawerMenu({ onClose }: Props): ReactNode {
   const { top, bottom, left } = useSafeAreaInsets();
   const [isAsking, setIsAsking] = useState(false);
 
-  // Each section stands directly on Home, so Back always leads there.
+  // One section takes the place of another, so that Back leads towards Home.
   function open({ href }: Destination): void {
     if (!href) {
       setIsAsking(true);
@@ -36,8 +36,9 @@ export function DrawerMenu({ onClose }: Props): ReactNode {
     }
     onClose();
     if (href === pathname) return;
-    router.dismissTo('/');
-    if (href !== '/') router.push(href);
+    if (href === '/') router.dismissTo(href);
+    else if (pathname === '/') router.push(href);
+    else router.replace(href);
   }
 
   return (

@@ -12,6 +12,7 @@ import type {
 } from 'react-native-markdown-display';
 import { isOpenable } from '../../domain/article-text';
 import { ArticleLink } from './article-link';
+import { ArticleTable } from './article-table';
 import type { MarkdownStyles } from './markdown-styles';
 
 /** Where a node leads, if it is a link that may be followed. */
@@ -95,7 +96,9 @@ export const markdownRules: RenderRules = {
   bullet_list: block('list'),
   ordered_list: block('list'),
   list_item: listItem,
-  table: block('table'),
+  table: ({ key }, children) => (
+    <ArticleTable key={key}>{children}</ArticleTable>
+  ),
   tr: block('row'),
   th: block('columnheader'),
   td: block('cell'),

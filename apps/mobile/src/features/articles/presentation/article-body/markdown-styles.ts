@@ -1,5 +1,5 @@
 import type { Language } from '@jodi/railway/language';
-import type { TextStyle, ViewStyle } from 'react-native';
+import { PixelRatio, type TextStyle, type ViewStyle } from 'react-native';
 import { textStyle } from '@/core/theme/text-style';
 import { radius, space, type Colors } from '@/core/theme/tokens';
 
@@ -8,6 +8,8 @@ export type MarkdownStyles = Record<string, TextStyle & ViewStyle>;
 
 // Paragraphs need more air than the app's short lines.
 const EXTRA_LEADING = 3;
+
+const CELL_WIDTH_IN_EMS = 5.5;
 
 export function markdownStyles(
   script: Language,
@@ -24,7 +26,8 @@ export function markdownStyles(
     backgroundColor: colors.card,
   };
   const cell = {
-    flex: 1,
+    flexGrow: 1,
+    width: CELL_WIDTH_IN_EMS * font.fontSize * PixelRatio.getFontScale(),
     paddingHorizontal: space.m,
     paddingVertical: space.s,
   };
@@ -59,9 +62,8 @@ export function markdownStyles(
     },
     th: cell,
     td: cell,
-    // Without the library's margins, underline and frame.
+    // Without the library's margins and underline.
     paragraph: {},
     link: {},
-    table: {},
   };
 }
