@@ -1,5 +1,5 @@
 import { anArticle } from '@jodi/railway/test';
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 import { aPhone, press } from '@/test/phone';
@@ -74,7 +74,10 @@ test('HTML stays text, an image is described, and only safe links open', async (
   expect(screen.root.findAll(({ props }) => props.source?.uri)).toEqual([]);
   expect(screen.queryByRole('link', { name: 'Old' })).toBeNull();
 
-  await press('New', 'link');
+  fireEvent.press(
+    screen.getByRole('link', { name: 'New' }),
+    new Event('press', { cancelable: true }),
+  );
   expect(openBrowserAsync).toHaveBeenCalledWith('https://example.org');
 });
 

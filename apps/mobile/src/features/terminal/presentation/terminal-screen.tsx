@@ -44,6 +44,7 @@ export function TerminalScreen(): ReactNode {
           label={t('terminal.search')}
           value={query}
           onChangeText={setQuery}
+          onFocus={() => void findTrains.prepare()}
         />
         <FeedBanner feed={feed} now={age.now} />
         {age.freshness === 'expired' && found.length > 0 && (
@@ -79,7 +80,7 @@ export function TerminalScreen(): ReactNode {
             <Column>{controls}</Column>
           </FixedBody>
           <BoardList
-            key={`${choice.code} ${choice.kind} ${query}`}
+            key={`${choice.code} ${choice.kind} ${query && 'search'}`}
             {...list}
             opensAtNextTrain={!query}
           />
