@@ -2,11 +2,10 @@ import { network } from '@jodi/railway/bundled/network';
 import { LANGUAGES } from '@jodi/railway/language';
 import { iso } from '@jodi/railway/test';
 import type { Article } from '@jodi/railway/wire';
-import { afterAll, describe, expect, test } from 'vitest';
-import { startTestServer } from '../../test';
+import { describe, expect, test } from 'vitest';
+import { aServer, aSharedServer } from '../../test/builders';
 
-const server = await startTestServer();
-afterAll(server.close);
+const server = await aSharedServer();
 
 const published = async (kind = 'info') =>
   (await server.rows(`/articles?kind=${kind}`)) as Article[];
@@ -74,8 +73,8 @@ test('a restart undoes neither an edit nor a withdrawal', async () => {
   await publish('luggage', { title: { en: 'Bags' } });
   await server.operator('DELETE', '/articles/refunds');
 
-  const again = await startTestServer({ databaseUrl: server.databaseUrl });
-  const rows = await again.rows('/articles?kind=info').finally(again.close);
+  const again = await aServer({ databaseUrl: server.databaseUrl });
+  const rows = await again.rows('/articles?kind=info');
 
   expect(rows.find(({ id }) => id === 'luggage')?.title).toEqual({
     en: 'Bags',

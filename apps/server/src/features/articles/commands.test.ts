@@ -2,11 +2,11 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
-import { startTestServer } from '../../test';
+import { aSharedServer } from '../../test/builders';
 
-const server = await startTestServer();
+const server = await aSharedServer();
 const folder = await mkdtemp(join(tmpdir(), 'articles-'));
-afterAll(() => Promise.all([server.close(), rm(folder, { recursive: true })]));
+afterAll(() => rm(folder, { recursive: true }));
 
 const PAGE = '# Lost property\n\nAsk at the counter.\n\nIt costs ₹10.';
 

@@ -2,7 +2,7 @@ import { movementTime } from '@jodi/railway/board';
 import { india, iso } from '@jodi/railway/test';
 import { expect, test } from 'vitest';
 import { withDatabase } from '../../core/database/with-database';
-import { startTestServer } from '../../test';
+import { aServer } from '../../test/builders';
 import { startTerminals } from './test/terminals';
 
 const { server, board, rowsOf, update } = await startTerminals();
@@ -78,8 +78,8 @@ test('a cancelled express that ends at Hyderabad is under arrivals only', async 
 
 test('another process on the same database serves the same board', async () => {
   await update('SC 12760', { platform: '4' });
-  const other = await startTestServer({ databaseUrl: server.databaseUrl });
-  const rows = await other.rows('/live/terminal?code=SC').finally(other.close);
+  const other = await aServer({ databaseUrl: server.databaseUrl });
+  const rows = await other.rows('/live/terminal?code=SC');
 
   expect(rows).toEqual(await board('SC'));
 });

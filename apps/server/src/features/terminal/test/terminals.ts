@@ -1,12 +1,11 @@
 import type { TerminalMovement } from '@jodi/railway/wire';
-import { afterAll, beforeEach } from 'vitest';
+import { beforeEach } from 'vitest';
 import { withDatabase } from '../../../core/database/with-database';
-import { startTestServer } from '../../../test';
+import { aSharedServer } from '../../../test/builders';
 
 /** A server that each test finds at Wednesday 18:00, with nothing reported. */
 export async function startTerminals() {
-  const server = await startTestServer();
-  afterAll(server.close);
+  const server = await aSharedServer();
   beforeEach(async () => {
     await withDatabase(server.databaseUrl, (db) =>
       db.deleteFrom('terminalVisits').execute(),
