@@ -88,6 +88,21 @@ test('by keyboard, a search leads to the terminal that the train uses', async ({
     ]);
 });
 
+test("a phone's keyboard does not take the focus from the search", async ({
+  rider,
+  page,
+  site,
+}) => {
+  site.rows[SC] = [aMovement('12734', '18:10'), aMovement('12760', '18:25')];
+  await rider.open('/terminal');
+  await page.getByRole('textbox').click();
+  await page.setViewportSize({ width: 390, height: 420 });
+  await page.keyboard.type('12760', { delay: 100 });
+
+  await rider.sentences(/\d{5}/).toEqual([expect.stringContaining('12760')]);
+  await expect(page.getByRole('textbox')).toBeFocused();
+});
+
 test('a refusal keeps the rows, and Retry brings new ones', async ({
   rider,
   page,

@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Column } from '@/core/components/layout';
 import { Note } from '@/core/components/note';
 import { Screen } from '@/core/components/screen';
@@ -9,17 +8,14 @@ import { SectionHeading } from '@/core/components/section-heading';
 import { FeedBanner } from '@/core/feed/feed-banner';
 import { FeedStamp } from '@/core/feed/feed-stamp';
 import { useLocale } from '@/core/i18n/locale';
-import { useIsCramped } from '@/core/theme/use-is-cramped';
 import { LanguageToggle } from '@/features/preferences';
 import { createTrainFinder } from '../domain/find-trains';
 import { useBoardChoice } from './board-choice';
 import { BoardList } from './board-list';
 import { BoardTabs } from './board-tabs';
 import { EmptyBoard } from './empty-board';
+import { useIsTight } from './use-is-tight';
 import { useTerminal } from './use-terminal';
-
-// Below this height, fixed controls would leave no room for trains.
-const SHORTEST_WITH_FIXED_CONTROLS = 560;
 
 export function TerminalScreen(): ReactNode {
   const { t } = useLocale();
@@ -32,9 +28,7 @@ export function TerminalScreen(): ReactNode {
     [rows, choice.kind],
   );
   const found = findTrains(query);
-
-  const { height } = useWindowDimensions();
-  const isTight = useIsCramped() || height < SHORTEST_WITH_FIXED_CONTROLS;
+  const isTight = useIsTight();
 
   const controls = (
     <>
