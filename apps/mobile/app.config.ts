@@ -7,6 +7,9 @@ import { description, name, name_localized } from './public/manifest.json';
 const ENV_FILE = join(__dirname, '../../.env');
 if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
 
+/** The stores want a higher one with each upload. */
+const BUILD = 1;
+
 const names = { en: name, ...name_localized };
 
 // Without one, Android draws the app's own map in place of Google's.
@@ -29,6 +32,7 @@ const config: ExpoConfig = {
   ),
   ios: {
     bundleIdentifier: 'app.jodirail',
+    buildNumber: String(BUILD),
     supportsTablet: true,
     infoPlist: {
       ITSAppUsesNonExemptEncryption: false,
@@ -37,6 +41,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: 'app.jodirail',
+    versionCode: BUILD,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -55,7 +60,7 @@ const config: ExpoConfig = {
   extra: { hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey) },
   plugins: [
     ['react-native-maps', { androidGoogleMapsApiKey }],
-    ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: Object.keys(names) }],
     [
       'expo-splash-screen',

@@ -19,33 +19,19 @@
     <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <style>
-      html,
-      body,
-      #root {
-        height: 100%;
-      }
-      body {
-        overflow: hidden;
-        margin: 0;
-        background: #ffffff;
-      }
-      #root {
-        display: flex;
-      }
-
-      /* The splash, until there is a screen. */
-      body:not(:has(main))::after {
-        content: '';
-        position: fixed;
-        inset: 0;
-        background: url(/mark.svg) center / 100px no-repeat;
-      }
-
+      html, body, #root { height: 100%; }
+      body { overflow: hidden; margin: 0; background-color: #ffffff; }
       @media (prefers-color-scheme: dark) {
-        body {
-          background: #0f1012;
-        }
+        body { background-color: #0f1012; }
       }
+      #root { display: flex; }
+      .splash {
+        background-image: url(/mark.svg);
+        background-position: center;
+        background-repeat: no-repeat;
+        background-size: 100px;
+      }
+      .splash #root { visibility: hidden; }
     </style>
     <script type="module">
       // Browsers offer service workers over HTTPS only.
@@ -60,7 +46,7 @@
       }
     </script>
   </head>
-  <body>
+  <body class="splash">
     <noscript>Jodi Rail needs JavaScript.</noscript>
     <div id="root"></div>
   </body>

@@ -1,1 +1,1 @@
-export { NearestStationScreen as default } from '@/features/nearest-station/presentation/nearest-station-screen';
+export { NearestStationScreen as default } from '@/features/nearest-station';

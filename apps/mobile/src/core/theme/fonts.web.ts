@@ -7,10 +7,14 @@ import hindiBold from '@fontsource/noto-sans-devanagari/files/noto-sans-devanaga
 import teluguRegular from '@fontsource/noto-sans-telugu/files/noto-sans-telugu-telugu-400-normal.woff2';
 import teluguBold from '@fontsource/noto-sans-telugu/files/noto-sans-telugu-telugu-600-normal.woff2';
 import { Asset } from 'expo-asset';
+import { withTimeout } from '../http/with-timeout';
 import type { Typefaces } from './typefaces';
 
 const JOINERS = 'U+200C-200D,U+25CC';
 const DEFAULT_FONT_SIZE = 16;
+
+// Every language writes its figures in Latin.
+const SAMPLES = { en: '0', hi: '0क', te: '0క' };
 
 const SUBSETS = [
   ['U+0100-02FF,U+20A0-20C0', extendedRegular, extendedBold],
@@ -28,12 +32,15 @@ function declare(family: string, file: number, unicodeRange: string): void {
 
 /** A browser joins the scripts into one family and fetches those in use. */
 export const fonts: Typefaces = {
-  load() {
+  load(language) {
     for (const [unicodeRange, regular, bold] of SUBSETS) {
       declare('JodiRegular', regular, unicodeRange);
       declare('JodiBold', bold, unicodeRange);
     }
-    return Promise.resolve();
+    const loads = ['JodiRegular', 'JodiBold'].map((family) =>
+      document.fonts.load(`1em ${family}`, SAMPLES[language]),
+    );
+    return withTimeout(() => Promise.all(loads));
   },
   family: (_script, isBold) =>
     `${isBold ? 'JodiBold' : 'JodiRegular'}, sans-serif`,

@@ -2,6 +2,7 @@ import { router, type ErrorBoundaryProps } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { EmptyState } from '@/core/components/empty-state';
 import { Screen } from '@/core/components/screen';
 import { useLocale } from '@/core/i18n/locale';
@@ -24,12 +25,14 @@ export function NotFoundScreen(): ReactNode {
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useLocale();
+  // React never asks again for code that it once failed to fetch.
+  const onPress = (): void => Platform.OS === 'web' ? location.reload() : void retry();
   return (
     <Screen title={t('common.appName')}>
       <EmptyState
         icon={TriangleAlert}
         message={t('common.crashed')}
-        action={{ label: t('common.retry'), onPress: () => void retry() }}
+        action={{ label: t('common.retry'), onPress }}
       />
     </Screen>
   );

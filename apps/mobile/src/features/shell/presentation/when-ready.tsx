@@ -1,28 +1,36 @@
-import { hide as hideSplash } from 'expo-splash-screen';
 import {
   useEffect,
   useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
+import { Platform } from 'react-native';
 import { correctedClock } from '@/core/clock/corrected-clock';
+import { useLocale } from '@/core/i18n/locale';
 import { useServices } from '@/core/services';
 import { fonts } from '@/core/theme/fonts';
+import { hideSplash } from './hide-splash';
 
 /** Keeps the splash up until the fonts and the time are right. */
 export function WhenReady({ children }: PropsWithChildren): ReactNode {
+  const { language } = useLocale();
   const clock = correctedClock(useServices());
-  const [isReady, setIsReady] = useState(false);
+  const hasTime = useIsSettled(() => clock.loaded);
+  const hasFonts = useIsSettled(() => fonts.load(language));
 
   useEffect(() => {
-    void Promise.allSettled([fonts.load(), clock.loaded]).then(() =>
-      setIsReady(true),
-    );
-  }, [clock]);
+    if (hasTime && hasFonts) hideSplash();
+  }, [hasTime, hasFonts]);
 
+  // A browser sets text again when its font arrives, so it can get ahead.
+  return hasTime && (hasFonts || Platform.OS === 'web') && children;
+}
+
+function useIsSettled(start: () => Promise<unknown>): boolean {
+  const [work] = useState(() => Promise.allSettled([start()]));
+  const [isSettled, setIsSettled] = useState(false);
   useEffect(() => {
-    if (isReady) hideSplash();
-  }, [isReady]);
-
-  return isReady && children;
+    void work.then(() => setIsSettled(true));
+  }, [work]);
+  return isSettled;
 }

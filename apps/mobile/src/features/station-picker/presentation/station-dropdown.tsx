@@ -3,7 +3,7 @@ import type { StationId } from '@jodi/railway/network';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import type { IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/core/components/button';
 import { EmptyState } from '@/core/components/empty-state';
@@ -15,6 +15,7 @@ import { useLocale } from '@/core/i18n/locale';
 import { COLUMN_WIDTH, radius, space } from '@/core/theme/tokens';
 import { themedStyles, useColors } from '@/core/theme/use-colors';
 import { findStations } from '../domain/find-stations';
+import { Dropdown } from './dropdown';
 import { StationOption, type Option } from './station-option';
 
 interface Props {

@@ -1,5 +1,5 @@
 import type { StationId } from '@jodi/railway/network';
-import { useState, type ReactNode } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Tappable } from '@/core/components/tappable';
 import { Text } from '@/core/components/text';
@@ -23,7 +23,8 @@ export function StationField({ label, value, onChange }: Props): ReactNode {
 
   async function open(): Promise<void> {
     if (await isVoiceOverOn()) showStationSheet(locale, label, onChange);
-    else setIsOpen(true);
+    // A transition keeps the screen up while a browser fetches the list's code.
+    else startTransition(() => setIsOpen(true));
   }
 
   return (

@@ -1,0 +1,1 @@
+export { NearestStationScreen } from './presentation/nearest-station-screen';
