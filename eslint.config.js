@@ -45,4 +45,11 @@ export default defineConfig(
     },
   },
   { ignores: TESTS, extends: boundaries },
+  {
+    // Playwright requires `{}` for a fixture without dependencies.
+    files: ['e2e/**'],
+    rules: {
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
 );

@@ -4,10 +4,15 @@ test.use({ locale: 'hi-IN' });
 
 test.beforeEach(({ rider }) => rider.store('settings', { language: 'te' }));
 
-test('the splash stays until the rider’s font has come, so no text jumps', async ({ page, site }) => {
+test('the splash stays until the rider’s font has come, so no text jumps', async ({
+  page,
+  site,
+}) => {
   let deliver = () => {};
   const delivered = new Promise<void>((resolve) => (deliver = resolve));
-  await page.route(/telugu.*woff2/, (route) => delivered.then(() => route.continue()));
+  await page.route(/telugu.*woff2/, (route) =>
+    delivered.then(() => route.continue()),
+  );
 
   await page.goto(site.url, { waitUntil: 'commit' });
   await expect(page.locator('main')).toBeAttached();
@@ -19,7 +24,10 @@ test('the splash stays until the rider’s font has come, so no text jumps', asy
   await expect(page.locator('body')).toHaveCSS('background-image', 'none');
 });
 
-test('neither English nor the phone’s language shows before the chosen one', async ({ page, rider }) => {
+test('neither English nor the phone’s language shows before the chosen one', async ({
+  page,
+  rider,
+}) => {
   await page.addInitScript(`
     window.titles = new Set();
     new MutationObserver(() => {

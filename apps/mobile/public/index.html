@@ -19,19 +19,33 @@
     <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <style>
-      html, body, #root { height: 100%; }
-      body { overflow: hidden; margin: 0; background-color: #ffffff; }
-      @media (prefers-color-scheme: dark) {
-        body { background-color: #0f1012; }
+      html,
+      body,
+      #root {
+        height: 100%;
       }
-      #root { display: flex; }
+      body {
+        overflow: hidden;
+        margin: 0;
+        background-color: #ffffff;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background-color: #0f1012;
+        }
+      }
+      #root {
+        display: flex;
+      }
       .splash {
         background-image: url(/mark.svg);
         background-position: center;
         background-repeat: no-repeat;
         background-size: 100px;
       }
-      .splash #root { visibility: hidden; }
+      .splash #root {
+        visibility: hidden;
+      }
     </style>
     <script type="module">
       // Browsers offer service workers over HTTPS only.

@@ -26,7 +26,8 @@ export function NotFoundScreen(): ReactNode {
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useLocale();
   // React never asks again for code that it once failed to fetch.
-  const onPress = (): void => Platform.OS === 'web' ? location.reload() : void retry();
+  const onPress = (): void =>
+    Platform.OS === 'web' ? location.reload() : void retry();
   return (
     <Screen title={t('common.appName')}>
       <EmptyState

@@ -8,33 +8,32 @@ import {
   type RefObject,
 } from 'react';
 import { useSecondHand } from '@/core/clock/use-now';
-import { levelOf, overview, showing, type Margins } from '../../domain/camera';
+import { levelOf, overview, showing } from '../../domain/camera';
 import { placeLabels, type LabelSizes } from '../../domain/labels';
-import type { Size } from '../../domain/plane';
 import { layOut, placeOf } from '../../domain/scene';
 import { trainMarks } from '../../domain/train-marks';
 import type { MapHandle } from '../map-view';
 import { LabelRuler } from '../marks/label-ruler';
 import { StreetMap } from '../street-map/street-map';
 import { VectorMap } from '../vector-map/vector-map';
+import type { Arrangement } from './use-arrangement';
 import type { Selection } from './use-selection';
-import type { ViewChoice } from './use-view-choice';
 
 interface Props {
   handle: RefObject<MapHandle | null>;
   selection: Selection;
-  viewChoice: ViewChoice;
-  size: Size;
-  covered: Margins;
+  arrangement: Arrangement;
+  hasStreets: boolean;
+  onTilesFail: () => void;
 }
 
 /** Builds the scene, second by second, and keeps what is chosen in sight. */
 export function LiveMap({
   handle,
   selection,
-  viewChoice,
-  size,
-  covered,
+  arrangement: { size, covered },
+  hasStreets,
+  onTilesFail,
 }: Props): ReactNode {
   const { runs, highlight, hasDetails, choose } = selection;
   const { stationId, run } = highlight;
@@ -78,8 +77,8 @@ export function LiveMap({
   return (
     <>
       <LabelRuler reach={highlight.reach} onMeasure={setSizes} />
-      {viewChoice.view === 'streets' ? (
-        <StreetMap {...props} onTilesFail={viewChoice.onTilesFail} />
+      {hasStreets ? (
+        <StreetMap {...props} onTilesFail={onTilesFail} />
       ) : (
         <VectorMap {...props} />
       )}

@@ -7,6 +7,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import { Row } from '@/core/components/layout';
 import { ListRow } from '@/core/components/list-row';
 import { Note } from '@/core/components/note';
 import { ProgressStrip } from '@/core/components/progress-strip';
@@ -69,15 +70,15 @@ export function StationSearch({ tool, isLoading, onChoose }: Props): ReactNode {
             <ListRow
               key={station.id}
               sentence={sentence(local(station.names), station.code)}
-              trailing={
-                <Text size="caption" color="muted">
-                  {station.code}
-                </Text>
-              }
               hasDivider={station !== matches.at(-1)}
               onPress={() => choose(station)}
             >
-              <Text>{local(station.names)}</Text>
+              <Row spread>
+                <Text>{local(station.names)}</Text>
+                <Text size="caption" color="muted">
+                  {station.code}
+                </Text>
+              </Row>
             </ListRow>
           ))}
           {matches.length === 0 && <Note text={t('stations.noMatch')} />}
