@@ -41,7 +41,7 @@ test.describe('on a touch screen', () => {
     const map = aMap(page);
     await rider.open('/map');
     await expect(page.getByTestId('label-SC')).toBeVisible();
-    await expect(page.getByTestId('label-JET')).toBeHidden();
+    await expect(page.getByTestId('label-NCHS')).toBeHidden();
     const span = await map.span();
     const { x, y } = await map.middleOf(map.station('BMT'));
 
@@ -60,7 +60,7 @@ test.describe('on a touch screen', () => {
       touchPoints: [],
     });
 
-    await expect(page.getByTestId('label-JET')).toBeVisible();
+    await expect(page.getByTestId('label-NCHS')).toBeVisible();
     expect(await map.span()).toBeGreaterThan(3 * span);
     const after = await map.middleOf(map.station('BMT'));
     expect(Math.hypot(after.x - x, after.y - y)).toBeLessThan(30);

@@ -163,8 +163,8 @@ for (const [width, colorScheme] of [
       await rider.button('Close').press('Enter');
       await expect(rider.button('Close')).toBeHidden();
       await rider.button('Show the list of routes').press('Enter');
-      const hitechCity = rider.button(/^Hitech City(, There in \d+ min)?$/);
-      await expect(hitechCity).toHaveAccessibleName(/There in/);
+      const hitechCity = rider.button(/^Hitech City(, \d+ min away)?$/);
+      await expect(hitechCity).toHaveAccessibleName(/ away/);
       expect(await rider.barriers()).toEqual([]);
 
       await hitechCity.press('Enter');

@@ -28,7 +28,7 @@ test('at 23:10 in India the timetable runs on past midnight, wherever the browse
   await expect(page.getByLabel('End time')).toHaveValue(/^01:1/);
   await expect(page.getByRole('switch', { name: 'Next day' })).toBeChecked();
   await expect(rider.button(/, To \w/).last()).toHaveAccessibleName(
-    /00:21, Tomorrow, 47220/,
+    /00:21, Tomorrow, To Lingampalli, 47220/,
   );
 });
 

@@ -9,6 +9,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     launchOptions,
+    actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     // Far from India, so that code which reads the browser's zone fails.

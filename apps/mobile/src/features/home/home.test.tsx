@@ -180,7 +180,7 @@ describe('Settings', () => {
       aLiveTrain('47188', 'CDNR 18:04', { delayMin: 4 }),
     ];
     await phone.open('/live?from=HTCY&to=SC');
-    await press('తెలుగు', 'tab');
+    await press(/తెలుగు/, 'tab');
     const row = sentences(/47188/);
     expect(row[0]).toMatch(/4 ని\. ఆలస్యం, .*47188, చందానగర్ దాటింది/);
 

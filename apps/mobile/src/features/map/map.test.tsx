@@ -10,6 +10,13 @@ import { palettes } from '@/core/theme/tokens';
 import { aPhone, press, sentences, wait } from '@/test/phone';
 import { LabelRuler } from './presentation/marks/label-ruler';
 
+// The real `expoConfig` is a read-only getter.
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: {} },
+}));
+
 const colors = palettes.light;
 const isAndroid = Platform.OS === 'android';
 
@@ -31,11 +38,8 @@ const colorsOf = (id: string) =>
 const kmFrom = (stationId: string, { latitude, longitude }) =>
   haversineKm(network.station(stationId)!, { lat: latitude, lon: longitude });
 
-function buildWith(extra: { hasGoogleMapsKey: boolean }) {
-  Object.defineProperty(Constants, 'expoConfig', {
-    value: { extra },
-    configurable: true,
-  });
+function setBuildConfig(extra: { hasGoogleMapsKey: boolean }) {
+  Object.assign(Constants, { expoConfig: { extra } });
 }
 
 async function openMap(link = '/map') {
@@ -45,7 +49,7 @@ async function openMap(link = '/map') {
   return phone;
 }
 
-beforeEach(() => buildWith({ hasGoogleMapsKey: true }));
+beforeEach(() => setBuildConfig({ hasGoogleMapsKey: true }));
 
 test('the street map gets every route along its track and every station, in their colours', async () => {
   await openMap();
@@ -145,7 +149,7 @@ test('a train moves, opens its stops, greys after 5 minutes and goes after 30', 
 });
 
 test("without a Google key, Android draws the app's own map and never Google's", async () => {
-  buildWith({ hasGoogleMapsKey: false });
+  setBuildConfig({ hasGoogleMapsKey: false });
   await openMap();
 
   expect(streetMap() === null).toBe(isAndroid);

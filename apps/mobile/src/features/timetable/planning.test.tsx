@@ -15,7 +15,7 @@ async function offline(link: string, time?: string) {
 
 /** Turns the system's picker to an hour. Gives the hour that it showed. */
 async function pickHour(label: string, hour: number) {
-  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
+  const open = jest.mocked(DateTimePickerAndroid.open);
   if (Platform.OS === 'android') await press(new RegExp(`^${label}`));
   const { value, onValueChange } =
     Platform.OS === 'android'
@@ -46,7 +46,7 @@ describe('the timetable', () => {
     ).toBeVisible();
     expect(sentences(/, To \w/)).toEqual([]);
 
-    fireEvent(screen.getByRole('switch'), 'valueChange', true);
+    fireEvent(screen.getByLabelText('Next day'), 'valueChange', true);
     expect(sentences(/47213/)[0]).toContain('04:12, Tomorrow');
   });
 

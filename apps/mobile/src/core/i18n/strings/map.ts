@@ -55,7 +55,7 @@ export const map = {
     te: '{{bands}} లోపు, లేదా ఆ తర్వాత, మీరు ఎక్కడికి చేరగలరో రంగులు చూపుతాయి',
   },
   thereIn: {
-    en: 'There in {{duration}}',
+    en: '{{duration}} away',
     hi: '{{duration}} में पहुँचेंगे',
     te: '{{duration}}లో చేరుతారు',
   },

@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { router, usePathname, type Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,19 +26,24 @@ export function DrawerMenu({ onClose }: Props): ReactNode {
   const styles = useStyles();
   const pathname = usePathname();
   const { top, bottom, left } = useSafeAreaInsets();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
-  // One section takes the place of another, so that Back leads towards Home.
-  function open({ href }: Destination): void {
-    if (!href) {
-      setIsAsking(true);
-      return;
-    }
-    onClose();
-    if (href === pathname) return;
+  // Sections replace each other on the stack, so Back returns to Home.
+  function navigateToSection(href: Href): void {
     if (href === '/') router.dismissTo(href);
     else if (pathname === '/') router.push(href);
     else router.replace(href);
+  }
+
+  function openDestination({ href }: Destination): void {
+    if (!href) {
+      setIsDialogOpen(true);
+      return;
+    }
+    if (href !== pathname) navigateToSection(href);
+    // An open drawer is a history entry. Closed in the same state update as a
+    // push, it would cancel that push's entry in the browser's history.
+    requestAnimationFrame(onClose);
   }
 
   return (
@@ -60,7 +65,7 @@ export function DrawerMenu({ onClose }: Props): ReactNode {
             <Tappable
               key={destination.name}
               style={[styles.item, isOpen && styles.open]}
-              onPress={() => open(destination)}
+              onPress={() => openDestination(destination)}
             >
               <Icon icon={destination.icon} color={destination.color} />
               <Text bold={isOpen}>{t(`screens.${destination.name}`)}</Text>
@@ -68,8 +73,8 @@ export function DrawerMenu({ onClose }: Props): ReactNode {
           );
         },
       )}
-      {isAsking && (
-        <ExpressTimetableDialog onClose={() => setIsAsking(false)} />
+      {isDialogOpen && (
+        <ExpressTimetableDialog onClose={() => setIsDialogOpen(false)} />
       )}
     </ScrollView>
   );

@@ -2,7 +2,7 @@ import type { Route } from '@jodi/railway/network';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import RouteIcon from 'lucide-react-native/icons/route';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Collapsible from 'react-native-collapsible';
 import { Card } from '@/core/components/card';
@@ -30,6 +30,9 @@ export function RouteCard({
 }: Props): ReactNode {
   const { t, local } = useLocale();
   const [isOpen, setIsOpen] = useState(startsOpen);
+  // Collapsible measures its content only when `collapsed` changes, so it must
+  // mount collapsed.
+  const isCollapsed = useDeferredValue(!isOpen, true);
   const name = local(route.names);
   const size = line(
     t('routes.stationCount', { number: route.stationIds.length }),
@@ -55,8 +58,7 @@ export function RouteCard({
         </Row>
       </Tappable>
       <Collapsible
-        collapsed={!isOpen}
-        // Without this it would draw nothing in a card that starts open.
+        collapsed={isCollapsed}
         renderChildrenCollapsed={isOpen}
         duration={useReducedMotion() ? 0 : 200}
       >

@@ -44,6 +44,9 @@ export function WindowFields({ form, onTime, onNextDay }: Props): ReactNode {
               aria-label={t('timetable.nextDay')}
               value={form.endsNextDay}
               trackColor={{ true: colors.brand, false: colors.outline }}
+              thumbColor="white"
+              // react-native-web ignores `thumbColor` while the switch is on.
+              {...{ activeThumbColor: 'white' }}
               onValueChange={onNextDay}
             />
           </Row>

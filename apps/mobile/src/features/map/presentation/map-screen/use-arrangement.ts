@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import type { LayoutChangeEvent, ViewStyle } from 'react-native';
 import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+  useWindowDimensions,
+  type LayoutChangeEvent,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/core/theme/tokens';
 import { useIsCramped } from '@/core/theme/use-is-cramped';
 import type { Margins } from '../../domain/camera';
@@ -33,7 +34,7 @@ const SEARCH_HEIGHT = 60;
 const LEGEND_HEIGHT = 68;
 
 export function useArrangement(hasDetails: boolean): Arrangement {
-  const [size, setSize] = useState<Size>(useSafeAreaFrame());
+  const [size, setSize] = useState<Size>(useWindowDimensions());
   const { top, right, bottom, left } = useSafeAreaInsets();
   const isWide = size.width >= WIDE_FROM;
   const isTight = useIsCramped() || size.height < ROOMY_FROM;
