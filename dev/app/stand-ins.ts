@@ -3,15 +3,15 @@ import type { Fetch } from '@/core/http/http-backend';
 import { fixturesFor } from '../src/fixtures';
 
 /** Answers with the fixtures, a second after the app has given up. */
-export const slow: Fetch = async (url) => {
+const slow: Fetch = async (url) => {
   await new Promise((resolve) => setTimeout(resolve, 11 * SECOND));
   return new Response(JSON.stringify(fixturesFor(url, Date.now())));
 };
 
-export const unreachable: Fetch = () =>
+const unreachable: Fetch = () =>
   Promise.reject(new TypeError('Network request failed'));
 
-export const refusing: Fetch = () =>
+const refusing: Fetch = () =>
   Promise.resolve(new Response('Internal Server Error', { status: 500 }));
 
 /** By the names that `npm run dev -- --feed` takes. */

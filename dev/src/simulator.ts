@@ -12,6 +12,6 @@ export interface Simulation {
 }
 
 /** Tells the server what has happened since the last step, or before the first. */
-export type Step = (now: Instant) => Promise<void>;
+type Step = (now: Instant) => Promise<void>;
 
 export type Simulator = (simulation: Simulation) => Step;

@@ -8,7 +8,7 @@ import type { Random } from '../random';
 import { fastestTime, kmAfter } from './motion';
 
 /** A train at rest: at a station or, without one, at a signal. */
-export interface Halt {
+interface Halt {
   stationId?: StationId;
   km: number;
   arrival: Instant;

@@ -1,6 +1,6 @@
 import type { Instant } from '@jodi/railway/time';
 
-export interface Answer {
+interface Answer {
   body: unknown;
   /** The server's clock as the answer left it, or the last cache on the way. */
   serverTime?: Instant;

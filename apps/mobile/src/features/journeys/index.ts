@@ -4,6 +4,6 @@ export {
   outlookFor,
   type Outlook,
 } from './domain/outlook';
-export { plannerFor, sensibleJourneys } from './domain/sensible-journeys';
+export { plannerFor } from './domain/sensible-journeys';
 export { ChangeOverBanner } from './presentation/change-over-banner';
 export { ConnectionCard } from './presentation/connection-card';

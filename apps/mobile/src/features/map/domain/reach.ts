@@ -8,7 +8,7 @@ import {
 } from '@jodi/railway/time';
 
 /** How soon a rider can be at a station, waits included. */
-export interface Arrival {
+interface Arrival {
   minutes: number;
   band: ReachBand;
 }
