@@ -6,6 +6,7 @@ import {
   renderRouter,
   screen,
 } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 import { ServicesContext } from '@/core/services';
 import { aDevice } from './device';
 
@@ -23,6 +24,10 @@ export async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await wait();
 }
+
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+export const selectTab = (name: string | RegExp) => press(name, TAB_ROLE);
 
 /** What a screen reader says of each row that matches, from the top. */
 export const sentences = (pattern: RegExp) =>

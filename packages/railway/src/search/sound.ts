@@ -19,12 +19,21 @@ const SPELLINGS: readonly (readonly [RegExp, string])[] = [
   [/([a-z])\1/g, '$1'],
 ];
 
-/** One spelling for all the ways of writing a word: pally, palli, పల్లి. */
-export function soundOf(word: string): string {
+// A terminal board is indexed again after each poll, with the same words.
+const soundCache = new Map<string, string>();
+
+function computeSound(word: string): string {
   return SPELLINGS.reduce(
-    (sound, [spelling, plain]) => sound.replace(spelling, plain),
+    (sound, [pattern, replacement]) => sound.replace(pattern, replacement),
     romanize(word),
   );
+}
+
+/** One spelling for all the ways of writing a word: pally, palli, పల్లి. */
+export function soundOf(word: string): string {
+  const sound = soundCache.get(word) ?? computeSound(word);
+  soundCache.set(word, sound);
+  return sound;
 }
 
 /** The sound of each word in a text. */

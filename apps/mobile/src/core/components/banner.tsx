@@ -6,6 +6,7 @@ import { Button, type Action } from './button';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 interface Props {
   icon: LucideIcon;
@@ -17,6 +18,8 @@ interface Props {
 /** A line that stays on screen for as long as what it says is true. */
 export function Banner({ icon, message, isWarning, action }: Props): ReactNode {
   const styles = useStyles();
+  useAnnouncement(message);
+
   return (
     <Row
       wrap

@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  type ModalProps,
+} from 'react-native';
 import { useLocale } from '../i18n/locale';
 import { radius, space } from '../theme/tokens';
 import { themedStyles } from '../theme/use-colors';
@@ -7,7 +12,7 @@ import { Button, type Action } from './button';
 import { Row } from './layout';
 import { Text } from './text';
 
-interface Props {
+interface Props extends Pick<ModalProps, 'visible' | 'onDismiss'> {
   title: string;
   children: ReactNode;
   /** Without one, the dialog only tells something. */
@@ -21,11 +26,13 @@ export function Dialog({
   children,
   confirm,
   onClose,
+  ...modalProps
 }: Props): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();
   return (
     <Modal
+      {...modalProps}
       transparent
       aria-label={title}
       animationType="fade"

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../theme/tokens';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 interface Props {
   text: string;
@@ -11,6 +12,8 @@ interface Props {
 
 /** A quiet line that belongs to the list or form beside it. */
 export function Note({ text, isError }: Props): ReactNode {
+  useAnnouncement(isError ? text : undefined);
+
   return (
     <Text
       size="detail"

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../feed/use-pull-to-refresh';
 import { COLUMN_WIDTH, space } from '../theme/tokens';
 import { Column } from './layout';
+import { useKeyboardInset } from './use-keyboard-inset';
 
 interface Props {
   /** Lets the rider pull to refresh. */
@@ -20,14 +21,14 @@ interface Props {
 export function useScrollProps(
   onRefresh?: Props['onRefresh'],
 ): ScrollViewProps {
-  const { bottom } = useSafeAreaInsets();
+  const bottomInset = useSafeAreaInsets().bottom + useKeyboardInset();
   return {
     automaticallyAdjustKeyboardInsets: true,
     keyboardShouldPersistTaps: 'handled',
     refreshControl: usePullToRefresh(onRefresh),
     contentContainerStyle: [
       styles.column,
-      { paddingBottom: bottom + space.xl },
+      { paddingBottom: bottomInset + space.xl },
     ],
     ...Platform.select<ScrollViewProps>({
       // So that arrow keys can scroll a page that has no buttons.

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { radius, space, TOUCH_SIZE } from '../theme/tokens';
 import { themedStyles } from '../theme/use-colors';
 import { Tappable } from './tappable';
@@ -19,7 +19,12 @@ interface Props<Value> {
   segments: readonly Segment<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Sizes the control to its labels instead of the available width. */
+  isCompact?: boolean;
 }
+
+// iOS has no accessibility trait for `tab`, so VoiceOver would read plain text.
+const SEGMENT_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** A choice of one among a few. */
 export function SegmentedControl<Value extends string>({
@@ -27,6 +32,7 @@ export function SegmentedControl<Value extends string>({
   segments,
   value,
   onChange,
+  isCompact,
 }: Props<Value>): ReactNode {
   const styles = useStyles();
   return (
@@ -36,10 +42,10 @@ export function SegmentedControl<Value extends string>({
         return (
           <Tappable
             key={segment.value}
-            role="tab"
+            role={SEGMENT_ROLE}
             aria-selected={isChosen}
             aria-label={segment.spokenLabel}
-            style={styles.segment}
+            style={[styles.segment, !isCompact && styles.stretched]}
             onPress={() => onChange(segment.value)}
           >
             <View style={[styles.face, isChosen && styles.chosen]}>
@@ -68,8 +74,9 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.card,
   },
+  // In Yoga, unlike CSS, `flexGrow` also expands a content-sized parent.
+  stretched: { flexGrow: 1 },
   segment: {
-    flexGrow: 1,
     minWidth: TOUCH_SIZE,
     minHeight: TOUCH_SIZE,
     maxWidth: '100%',

@@ -34,7 +34,8 @@ export function useFeed<Row>({
     return () => clearInterval(timer);
   }, [isInView, isOnline, pollEvery, refresh]);
 
-  const failure = hasFailed ? 'unavailable' : undefined;
-  const trouble = isOnline ? failure : 'offline';
+  // `isOnline` can be stale after the app resumes, so it only explains a failure.
+  const failureCause = isOnline ? 'unavailable' : 'offline';
+  const trouble = hasFailed ? failureCause : undefined;
   return { snapshot, trouble, isFetching, refresh };
 }

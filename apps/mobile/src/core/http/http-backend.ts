@@ -10,7 +10,7 @@ export function createHttpBackend(apiUrl: string, send: Fetch): Backend {
     const response = await send(apiUrl.replace(/\/$/, '') + path, {
       signal,
       credentials: 'omit',
-      // Always ask the server, so that `Date` is its clock. A 304 is cheap.
+      // Browsers revalidate. Phones ignore this and honour the 5 s `max-age`.
       cache: 'no-cache',
     }).catch(failWith('unreachable'));
     if (!response.ok) throw new Failure('refused', response.status);

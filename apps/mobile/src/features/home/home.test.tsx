@@ -8,7 +8,7 @@ import { SECOND } from '@jodi/railway/time';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { SwipeRow } from 'react-native-swipe-list-view';
-import { aPhone, press, sentences, wait } from '@/test/phone';
+import { aPhone, press, selectTab, sentences, wait } from '@/test/phone';
 
 const EMPTY = 'Save a route from Live Status to see it here';
 
@@ -180,7 +180,7 @@ describe('Settings', () => {
       aLiveTrain('47188', 'CDNR 18:04', { delayMin: 4 }),
     ];
     await phone.open('/live?from=HTCY&to=SC');
-    await press(/తెలుగు/, 'tab');
+    await selectTab(/తెలుగు/);
     const row = sentences(/47188/);
     expect(row[0]).toMatch(/4 ని\. ఆలస్యం, .*47188, చందానగర్ దాటింది/);
 

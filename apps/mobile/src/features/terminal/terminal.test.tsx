@@ -1,7 +1,14 @@
 import { aMovement, iso } from '@jodi/railway/test';
 import { MINUTE, SECOND } from '@jodi/railway/time';
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { aPhone, press, sentences, wait } from '@/test/phone';
+import {
+  aPhone,
+  press,
+  selectTab,
+  sentences,
+  TAB_ROLE,
+  wait,
+} from '@/test/phone';
 
 const SC = '/live/terminal?code=SC';
 const KCG = '/live/terminal?code=KCG';
@@ -26,7 +33,7 @@ const rows = () => sentences(/\d{5}/);
 
 test('acceptance 10: a row with no platform says that none is assigned', async () => {
   await aPhoneAtTheTerminals().open('/terminal');
-  await press('Kacheguda', 'tab');
+  await selectTab('Kacheguda');
 
   expect(screen.getByText('Platform not yet assigned')).toBeVisible();
   expect(rows()).toEqual([
@@ -40,7 +47,7 @@ test('a row is one sentence with every field, in the chosen language', async () 
     'Charminar Express, 12760, To Tambaram, 18:50, Late 25 min, Timetabled 18:25, Platform 7, Changed from platform 4',
   ]);
 
-  await press(/తెలుగు/, 'tab');
+  await selectTab(/తెలుగు/);
   expect(rows()[0]).toMatch(/^చార్మినార్.*Tambaram వరకు.*25 ని\. ఆలస్యం/);
 });
 
@@ -69,7 +76,7 @@ test('it opens at the default terminal, and keeps arrivals apart', async () => {
   await phone.open('/terminal?code=nowhere');
   expect(screen.getByText(/^No trains are listed/)).toBeVisible();
 
-  await press('Arrivals', 'tab');
+  await selectTab('Arrivals');
   expect(rows()).toEqual(['Express, 17648, 19:10, Cancelled']);
 });
 
@@ -111,7 +118,7 @@ test("Secunderabad's slow answer does not land on Kacheguda's board", async () =
     return fetch(path, init);
   };
   await phone.open('/terminal');
-  await press('Kacheguda', 'tab');
+  await selectTab('Kacheguda');
   await wait(12 * SECOND);
 
   expect(rows()).toEqual([expect.stringContaining('12797')]);
@@ -128,6 +135,6 @@ test('a search leads to the terminal at which the train calls', async () => {
   await wait();
   await press('Express, 12797, Leaves from Kacheguda');
 
-  expect(screen.getByRole('tab', { name: 'Kacheguda' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Kacheguda' })).toBeSelected();
   expect(rows()).toEqual([expect.stringContaining('12797, 20:05')]);
 });

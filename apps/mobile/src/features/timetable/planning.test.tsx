@@ -3,7 +3,14 @@ import { SECOND } from '@jodi/railway/time';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform, Share } from 'react-native';
-import { aPhone, press, sentences, skipTo, wait } from '@/test/phone';
+import {
+  aPhone,
+  press,
+  selectTab,
+  sentences,
+  skipTo,
+  wait,
+} from '@/test/phone';
 
 const TIMETABLE = '/timetable?from=HTCY&to=SC';
 
@@ -63,7 +70,7 @@ describe('the timetable', () => {
     await phone.open(TIMETABLE);
     expect(sentences(/Cancelled/)).toEqual([]);
 
-    await press('Sat 16 Jan', 'tab');
+    await selectTab('Sat 16 Jan');
     expect(sentences(/47227|47190/)).toEqual([
       '18:42, Cancelled, To Medchal, 47227, Daily, Arrives 19:15, 33 min',
     ]);
@@ -135,7 +142,7 @@ describe('fares', () => {
     await press('15 km · ₹5 second class · ₹35 first class');
     expect(sentences(/₹/)).toEqual(['Second class, ₹5', 'First class, ₹35']);
 
-    await press('Monthly pass', 'tab');
+    await selectTab('Monthly pass');
     expect(sentences(/Your trip|Pays/)).toEqual([
       'Second class, ₹100, Pays for itself after 20 trips',
       'First class, ₹430, Pays for itself after 13 trips',

@@ -1,33 +1,45 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { Dialog } from '@/core/components/dialog';
 import { Text } from '@/core/components/text';
 import { useLocale } from '@/core/i18n/locale';
 import { useOpenLink } from '@/core/navigation/use-open-link';
 
-const SITE = 'enquiry.indianrail.gov.in';
+const HOSTNAME = 'enquiry.indianrail.gov.in';
 
 interface Props {
   onClose: () => void;
 }
 
-/** Names the railway's site, and asks before sending the rider there. */
+/** Asks for confirmation, then opens the railway's site in the browser. */
 export function ExpressTimetableDialog({ onClose }: Props): ReactNode {
   const { t } = useLocale();
   const openLink = useOpenLink();
+  const [isConfirmed, setIsConfirmed] = useState(false);
 
-  // iOS presents the browser from this dialog, so closing first would shut it.
-  const open = (): void =>
-    void openLink(`https://${SITE}/mntes/`).then(onClose);
+  function openSite(): void {
+    onClose();
+    void openLink(`https://${HOSTNAME}/mntes/`);
+  }
+
+  // On iOS, a Modal that unmounts while it presents Safari stays and blocks all
+  // touches, so the browser opens in `onDismiss`.
+  function confirmOpen(): void {
+    if (Platform.OS === 'ios') setIsConfirmed(true);
+    else openSite();
+  }
 
   return (
     <Dialog
       title={t('screens.express')}
-      confirm={{ label: t('links.open'), onPress: open }}
+      confirm={{ label: t('links.open'), onPress: confirmOpen }}
+      visible={!isConfirmed}
+      onDismiss={isConfirmed ? openSite : undefined}
       onClose={onClose}
     >
       <Text>{t('links.expressTimetable')}</Text>
       <Text bold size="detail">
-        {SITE}
+        {HOSTNAME}
       </Text>
     </Dialog>
   );

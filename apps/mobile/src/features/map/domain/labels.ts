@@ -2,6 +2,7 @@ import type { StationId } from '@jodi/railway/network';
 import { TWIN_CITIES, type Camera } from './camera';
 import { LAKE, type Line } from './lines';
 import { overlap, type Box, type Size, type Spot } from './plane';
+import { createPointIndex } from './point-index';
 import type { StationMark } from './station-marks';
 
 /** How much room each station's label takes, in points. */
@@ -25,8 +26,8 @@ interface View {
 
 const GAP = 2;
 const LINE_CLEARANCE = 1;
-// Covering a station is as bad as covering so many steps of track.
-const DISC_HARM = 40;
+// The cost of covering a station's disc. Covering a line's point costs 1.
+const DISC_COST = 40;
 
 /**
  * Where a label may stand, the best first: 1 is right beside its station, and
@@ -58,8 +59,10 @@ export function placeLabels(
     height: side,
   });
   const discs = stations.map((station) => square(station, station.radius * 2));
-  const drawn = [...LAKE, ...lines.flatMap(({ spots }) => spots)].map((spot) =>
-    square(spot, LINE_CLEARANCE),
+  const findLinePoints = createPointIndex(
+    [...LAKE, ...lines.flatMap(({ spots }) => spots)].map((spot) =>
+      square(spot, LINE_CLEARANCE),
+    ),
   );
   const selected = stations.filter(({ stationId }) => stationId === selectedId);
   const taken: Box[] = [
@@ -77,20 +80,32 @@ export function placeLabels(
     const size = sizes.get(station.stationId);
     if (!size) continue;
 
-    const around = square(station, 2 * (station.radius + GAP + size.width));
-    const nearby = drawn.filter((each) => overlap(each, around));
+    const searchArea = {
+      ...square(station, 2 * (station.radius + GAP + size.width)),
+      height: 2 * (station.radius + GAP + size.height),
+    };
+    const isNearby = (box: Box): boolean => overlap(box, searchArea);
+    const nearbyPoints = findLinePoints(searchArea);
+    const nearbyDiscs = discs.filter(isNearby);
+    const nearbyTaken = taken.filter(isNearby);
     const mustShow = station.isMajor || station.stationId === selectedId;
     const [best] = SIDES.map((side) => {
       const label = labelOn(side, station, size);
-      const box = { ...size, x: around.x + label.x, y: around.y + label.y };
-      const harm = countUnder(box, nearby) + countUnder(box, discs) * DISC_HARM;
-      return { label, box, harm };
+      const box = {
+        ...size,
+        x: searchArea.x + label.x,
+        y: searchArea.y + label.y,
+      };
+      const cost =
+        countOverlaps(box, nearbyPoints) +
+        countOverlaps(box, nearbyDiscs) * DISC_COST;
+      return { label, box, cost };
     })
       .filter(
-        ({ box, harm }) =>
-          (mustShow || harm === 0) && countUnder(box, taken) === 0,
+        ({ box, cost }) =>
+          (mustShow || cost === 0) && countOverlaps(box, nearbyTaken) === 0,
       )
-      .sort((a, b) => a.harm - b.harm);
+      .sort((a, b) => a.cost - b.cost);
 
     if (best) {
       taken.push(best.box);
@@ -109,6 +124,6 @@ function labelOn(side: Spot, { x, radius }: StationMark, size: Size): Box {
   };
 }
 
-function countUnder(box: Box, others: readonly Box[]): number {
+function countOverlaps(box: Box, others: readonly Box[]): number {
   return others.filter((other) => overlap(box, other)).length;
 }

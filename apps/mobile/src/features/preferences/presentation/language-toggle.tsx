@@ -18,6 +18,7 @@ export function LanguageToggle({ isSpelledOut }: Props): ReactNode {
   const change = useChangePreferences();
   return (
     <SegmentedControl
+      isCompact={!isSpelledOut}
       label={t('common.language')}
       segments={LANGUAGES.map((value) => ({
         value,

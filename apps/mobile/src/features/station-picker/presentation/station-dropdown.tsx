@@ -2,7 +2,12 @@ import { network } from '@jodi/railway/bundled/network';
 import type { StationId } from '@jodi/railway/network';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import type { IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/core/components/button';
@@ -25,6 +30,22 @@ interface Props {
   onClose: () => void;
 }
 
+// The library ignores `mode="modal"` on what it detects as a tablet, which
+// includes low-density phones, so the sheet is positioned explicitly.
+function useSheetFrame(): ViewStyle {
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const width = Math.min(window.width, COLUMN_WIDTH);
+
+  return {
+    position: 'absolute',
+    top: insets.top + space.xl,
+    bottom: 0,
+    left: (window.width - width) / 2,
+    width,
+  };
+}
+
 /** The open list of stations. The library only filters, so ranking is ours. */
 export function StationDropdown({
   label,
@@ -34,8 +55,7 @@ export function StationDropdown({
 }: Props): ReactNode {
   const { t, local } = useLocale();
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const sheetFrame = useSheetFrame();
   const [query, setQuery] = useState('');
   const dropdown = useRef<IDropdownRef>(null);
 
@@ -88,7 +108,7 @@ export function StationDropdown({
       <Dropdown
         ref={dropdown}
         search
-        mode="modal"
+        mode="auto"
         dropdownPosition="bottom"
         autoScroll={false}
         data={options}
@@ -96,7 +116,7 @@ export function StationDropdown({
         valueField="id"
         placeholder=""
         backgroundColor={useColors().scrim}
-        containerStyle={[styles.sheet, { marginTop: top, width }]}
+        containerStyle={[styles.sheet, sheetFrame]}
         renderRightIcon={() => null}
         renderInputSearch={() => header}
         flatListProps={{
@@ -120,10 +140,6 @@ export function StationDropdown({
 const useStyles = themedStyles((colors) => ({
   anchor: StyleSheet.absoluteFill,
   sheet: {
-    flexGrow: 1,
-    alignSelf: 'center',
-    left: 0,
-    maxWidth: COLUMN_WIDTH,
     maxHeight: '100%',
     paddingTop: space.m,
     borderWidth: 0,

@@ -41,7 +41,8 @@ export function WindowFields({ form, onTime, onNextDay }: Props): ReactNode {
           </Text>
           <Row style={styles.switch}>
             <Switch
-              aria-label={t('timetable.nextDay')}
+              // The native Switch does not map `aria-label`.
+              accessibilityLabel={t('timetable.nextDay')}
               value={form.endsNextDay}
               trackColor={{ true: colors.brand, false: colors.outline }}
               thumbColor="white"

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  routes: { maxWidth: 256, padding: space.s },
+  routes: { flexShrink: 1, maxWidth: 256, padding: space.s },
 });
