@@ -23,10 +23,12 @@ export function isAtPlatform({
   );
 }
 
+export function isApproaching(boarding: Boarding): boolean {
+  return boarding.run.status.kind === 'running' && !isAtPlatform(boarding);
+}
+
 /** When a train on its way will come in; for any other, when it leaves. */
 export function boardingTime(boarding: Boarding): Instant {
-  const { run, board } = boarding;
-  return run.status.kind === 'running' && !isAtPlatform(boarding)
-    ? board.arrival
-    : board.departure;
+  const { arrival, departure } = boarding.board;
+  return isApproaching(boarding) ? arrival : departure;
 }

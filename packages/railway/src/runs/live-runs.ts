@@ -1,9 +1,10 @@
 import type { Network } from '../network';
-import { MINUTE, type Instant } from '../time';
+import type { Instant } from '../time';
 import type { LiveCommuterTrain } from '../wire';
+import { addCallDelays, addExpectedTimes } from './expected-times';
 import { freshnessAt } from './freshness';
 import { plannedRun } from './planned-run';
-import { mapCalls, runKey, type Call, type Run, type RunStatus } from './run';
+import { runKey, type Run, type RunStatus } from './run';
 
 /** An answer of the commuter feed, and when it was fetched. */
 export interface CommuterSnapshot {
@@ -27,7 +28,9 @@ export function withLiveReports(
       const run = plannedRun(train, network);
       if (!run) return [];
       const status = statusOf(train, run, snapshot.fetchedAt, now);
-      return { ...run, status, calls: expectedCalls(train, run, status) };
+      const liveRun = addExpectedTimes({ ...run, status }, train);
+      // Without `stops`, the scheduled times may be from an older timetable.
+      return train.stops ? addCallDelays(liveRun) : liveRun;
     });
 
   const runs = [...scheduled, ...reported];
@@ -46,10 +49,10 @@ function statusOf(
   const delayMin = Math.round(train.delayMin);
   if (state === 'not-started') {
     // An announcement may be days old and still hold: only the answer ages.
-    const freshness = freshnessAt(now, fetchedAt);
-    return freshness === 'expired' || delayMin <= 0
-      ? { kind: 'scheduled' }
-      : { kind: 'late-start', delayMin, isOutdated: freshness === 'outdated' };
+    const isOutdated = freshnessAt(now, fetchedAt) !== 'live';
+    return delayMin > 0
+      ? { kind: 'late-start', delayMin, isOutdated }
+      : { kind: 'scheduled' };
   }
 
   const seen = {
@@ -62,40 +65,4 @@ function statusOf(
   return freshness === 'expired'
     ? { kind: 'silent', seen }
     : { kind: 'running', delayMin, isOutdated: freshness === 'outdated', seen };
-}
-
-function expectedCalls(
-  train: LiveCommuterTrain,
-  run: Run,
-  status: RunStatus,
-): Run['calls'] {
-  const seenIndex = 'seen' in status ? status.seen.callIndex : 0;
-  const arrivalAt = ({ stationId, scheduledArrival }: Call): Instant => {
-    const expected = train.expectedAt[stationId];
-    return typeof expected === 'string'
-      ? Date.parse(expected)
-      : scheduledArrival + train.delayMin * MINUTE;
-  };
-
-  return mapCalls(run, (call, index) => {
-    const isCancelled =
-      status.kind === 'cancelled' ||
-      (train.cancelledStationIds?.includes(call.stationId) ?? false);
-    if (isCancelled || index < seenIndex || !('delayMin' in status)) {
-      return { ...call, isCancelled };
-    }
-
-    // An early train waits for its time; a late one may cut its halt short.
-    const arrival = arrivalAt(call);
-    const next = run.calls[index + 1];
-    const lateness = Math.min(
-      arrival - call.scheduledArrival,
-      next ? arrivalAt(next) - next.scheduledArrival : Infinity,
-    );
-    const departure = Math.min(
-      call.scheduledDeparture + Math.max(0, lateness),
-      next ? arrivalAt(next) : Infinity,
-    );
-    return { ...call, arrival, departure: Math.max(arrival, departure) };
-  });
 }

@@ -16,7 +16,10 @@ export function plannedRun(
   const seenIndex = stops.findIndex(
     (stop) => stop.stationId === train.lastStationId,
   );
-  if (seenIndex < 0) return runFromExpectedTimes(train);
+  // A newer timetable may add stations, which must not hide a cancellation.
+  const hasEnded = train.state === 'cancelled' || train.state === 'finished';
+  const matchesStops = hasEnded ? stops.length > 0 : seenIndex >= 0;
+  if (!matchesStops) return runFromExpectedTimes(train);
 
   const trip = { ...train, stops };
   if (train.serviceDate) return scheduledRun(trip, train.serviceDate);

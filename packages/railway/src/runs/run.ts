@@ -10,6 +10,8 @@ export interface Call {
   arrival: Instant;
   departure: Instant;
   isCancelled: boolean;
+  /** The delay at this call, where it is known. Overrides the run's `delayMin`. */
+  delayMin?: number;
 }
 
 /** Where a train was last reported. */

@@ -159,3 +159,41 @@ test('a time before the one above it falls on the next day', () => {
     ['23:55', '2027-01-14 00:05', '2027-01-14 00:10'].map(india),
   );
 });
+
+test('a standing train does not depart before its last report', () => {
+  const train = aLiveTrain('47188', 'JET 18:47', {
+    state: 'standing',
+    delayMin: 2,
+  });
+
+  const [run] = runsOf('47188', '18:47', [train]);
+
+  expect(timesAt(run, 'JET')).toBe('18:47-18:47');
+});
+
+test('a late start from an expired snapshot is kept as outdated', () => {
+  const train = aLiveTrain('47188', 'LPI 17:00', {
+    state: 'not-started',
+    serviceDate: WEDNESDAY,
+    delayMin: 60,
+  });
+
+  const [run] = runsOf('47188', '18:20', [train], '17:30');
+
+  expect(run.status).toEqual({
+    kind: 'late-start',
+    delayMin: 60,
+    isOutdated: true,
+  });
+});
+
+test('a cancellation applies although its origin is not in the bundled trip', () => {
+  const train = aLiveTrain('47188', 'RCPT 09:00', {
+    state: 'cancelled',
+    serviceDate: WEDNESDAY,
+  });
+
+  const [run] = runsOf('47188', '18:00', [train]);
+
+  expect(run.status.kind).toBe('cancelled');
+});

@@ -19,7 +19,7 @@ export const liveCommuterTrainSchema = v.object({
   routeId: v.string(),
   lastStationId: v.string(),
   lastReportedAt: isoInstantSchema,
-  /** Negative when the train is early. */
+  /** The expected delay at the next call. Negative when the train is early. */
   delayMin: v.pipe(
     v.number(),
     v.minValue(-WEEK_IN_MINUTES),

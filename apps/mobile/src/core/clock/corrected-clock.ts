@@ -1,4 +1,4 @@
-import { MINUTE, type Clock, type Instant } from '@jodi/railway/time';
+import { DAY, MINUTE, type Clock, type Instant } from '@jodi/railway/time';
 import * as v from 'valibot';
 import { ignoreFailure } from '../failure';
 import { oncePer } from '../once-per';
@@ -16,12 +16,20 @@ export interface CorrectedClock {
 // A smaller difference may be the network's delay, not the phone's fault.
 const TOLERANCE = MINUTE;
 
+// Covers a device clock that was reset to 1970.
+const MAX_OFFSET = 100 * 365 * DAY;
+
 export const correctedClock = oncePer(
   ({ deviceClock, storage }: Services): CorrectedClock => {
     const storedOffset = storedValue(storage, {
       name: 'clock-offset',
       version: 1,
-      schema: v.pipe(v.number(), v.safeInteger()),
+      schema: v.pipe(
+        v.number(),
+        v.integer(),
+        v.minValue(-MAX_OFFSET),
+        v.maxValue(MAX_OFFSET),
+      ),
     });
     let offset: number | undefined;
 

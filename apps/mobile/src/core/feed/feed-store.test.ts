@@ -122,3 +122,10 @@ describe("the phone's clock", () => {
     ]);
   });
 });
+
+test('a stored clock offset outside the valid range is ignored', async () => {
+  const device = aDevice();
+  device.store('clock-offset', 9e15);
+
+  expect((await start(device)).time()).toBe('18:00');
+});

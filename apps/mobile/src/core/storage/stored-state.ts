@@ -7,6 +7,8 @@ import { storedValue, type StoredFormat } from './stored-value';
 /** A stored value for screens to follow. It is undefined until it has loaded. */
 interface StoredState<Value> {
   store: StoreApi<Value | undefined>;
+  /** Rejects if the first read failed, in which case `store` holds `initial`. */
+  loaded: Promise<unknown>;
   /** Rejects, and changes nothing, if `change` throws or storage fails. */
   update: (change: (current: Value) => Value) => Promise<void>;
 }
@@ -20,8 +22,8 @@ export function defineStoredState<Value>({
   return oncePer(({ storage }) => {
     const stored = storedValue(storage, format);
     const store = createStore<Value | undefined>(() => undefined);
-    let queue: Promise<unknown> = stored
-      .read()
+    const loaded = stored.read();
+    let queue: Promise<unknown> = loaded
       .catch(ignoreFailure)
       .then((value) => store.setState(value ?? initial, true));
 
@@ -37,6 +39,6 @@ export function defineStoredState<Value>({
       return done;
     }
 
-    return { store, update };
+    return { store, loaded, update };
   });
 }

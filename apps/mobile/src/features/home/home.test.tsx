@@ -7,8 +7,16 @@ import {
 import { SECOND } from '@jodi/railway/time';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { StyleSheet } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
-import { aPhone, press, selectTab, sentences, wait } from '@/test/phone';
+import {
+  aPhone,
+  press,
+  selectTab,
+  sentences,
+  TAB_ROLE,
+  wait,
+} from '@/test/phone';
 
 const EMPTY = 'Save a route from Live Status to see it here';
 
@@ -26,6 +34,47 @@ describe('Home', () => {
     await phone.open('/');
     expect(screen.getByText(EMPTY)).toBeVisible();
     expect(phone.requests).toEqual([]);
+  });
+
+  test('the language toggle does not grow, which in Yoga would hide the title', async () => {
+    await aPhone().open('/');
+
+    const segment = screen.getByRole(TAB_ROLE, { name: /English/ });
+    expect(StyleSheet.flatten(segment.props.style).flexGrow).toBeUndefined();
+  });
+
+  test('keeps a saved route whose label is damaged', async () => {
+    await withRoutes([{ ...aSavedRoute('HTCY-SC'), label: null }]);
+
+    expect(cards()).toEqual(['Hitech City → Secunderabad']);
+  });
+
+  test('offers Retry when the saved routes cannot be read', async () => {
+    const phone = aPhone();
+    const getItem = jest
+      .spyOn(phone.storage, 'getItem')
+      .mockRejectedValue(new Error('I/O error'));
+    await withRoutes([aSavedRoute('HTCY-SC')], '/', phone);
+    getItem.mockRestore();
+
+    await press('Retry');
+
+    expect(cards()).toEqual(['Hitech City → Secunderabad']);
+  });
+
+  test('shows a delay that changed while Live Status was open', async () => {
+    const phone = await withRoutes([aSavedRoute('HTCY-SC')]);
+    await press(/Hitech City → Secunderabad/);
+    phone.rows['/live/commuter'] = [
+      aLiveTrain('47188', 'CDNR 18:00', { delayMin: 9 }),
+    ];
+    await wait(30 * SECOND);
+    await phone.setOnline(false);
+
+    act(() => router.back());
+    await wait();
+
+    expect(sentences(/→/)[0]).toContain('18:20, Live, 9 min late');
   });
 
   test('gives each saved route its next train, live or marked as scheduled', async () => {
@@ -171,6 +220,34 @@ describe('Settings', () => {
     async (language, title) => {
       await aPhone({ language }).open('/settings');
       expect(screen.getByRole('heading', { name: title })).toBeVisible();
+    },
+  );
+
+  test('keeps a language that failed to save when another setting is saved', async () => {
+    const phone = await withRoutes([], '/settings');
+    jest
+      .spyOn(phone.storage, 'setItem')
+      .mockRejectedValueOnce(new Error('Disk full'));
+    await selectTab('తెలుగు');
+
+    await selectTab('కాచిగూడ');
+
+    expect(screen.getByRole('heading', { name: 'సెట్టింగ్‌లు' })).toBeVisible();
+  });
+
+  test.each([
+    ['picker', '/live', /^ఎక్కడి నుంచి/, 'లింగంపల్లి'],
+    ['dialog', '/', 'ఎక్స్‌ప్రెస్ టైమ్ టేబుల్', /వెబ్‌సైట్/],
+  ])(
+    'Telugu on a Hindi phone reaches a %s',
+    async (_name, link, button, expectedText) => {
+      const phone = aPhone({ language: 'hi' });
+      await phone.open(link);
+      await selectTab(/తెలుగు/);
+
+      await press(button);
+
+      expect(screen.getByText(expectedText)).toBeVisible();
     },
   );
 

@@ -1,4 +1,5 @@
-import { aCancellation, aLiveTrain, india } from '@jodi/railway/test';
+import { network } from '@jodi/railway/bundled/network';
+import { aCancellation, aLiveTrain, india, iso } from '@jodi/railway/test';
 import { MINUTE, SECOND } from '@jodi/railway/time';
 import { selectionAsync } from 'expo-haptics';
 import { router } from 'expo-router';
@@ -59,6 +60,19 @@ describe('choosing stations', () => {
       'From, Secunderabad',
       'To, Hitech City',
     ]);
+  });
+
+  test('a pair chosen on another screen leaves the remembered pair on this one', async () => {
+    const phone = aPhone();
+    phone.store('last-pair', { fromId: 'HTCY', toId: 'SC' });
+    await phone.open('/live');
+    act(() => router.push('/fares?from=BMT&to=FM'));
+    await wait();
+
+    act(() => router.back());
+    await wait();
+
+    expect(screen.getByLabelText('From, Hitech City')).toBeVisible();
   });
 
   test('an unknown code in a link leaves its picker empty', async () => {
@@ -142,6 +156,27 @@ describe('the list', () => {
     ).toBeVisible();
   });
 
+  test('the change-over banner names the station of the first connection', async () => {
+    await aPhone({ time: '2027-01-16 10:00' }).open('/live?from=NLRD&to=STPD');
+
+    expect(screen.getByText(/^No direct train.*Secunderabad/)).toBeVisible();
+  });
+
+  test('shows the delay at From, where the train will have recovered time', async () => {
+    const phone = aPhone({ time: '18:37' });
+    phone.rows[FEED] = [
+      aLiveTrain('47188', 'BMT 18:37', {
+        delayMin: 8,
+        expectedAt: { KCG: iso('19:10') },
+        stops: network.trip('47188')!.stops,
+      }),
+    ];
+
+    await phone.open('/live?from=KCG&to=FM');
+
+    expect(sentences(/47188/)[0]).toMatch(/^19:10, In 33 min, On time/);
+  });
+
   test("says that the timetable is out of date when the server's is newer", async () => {
     const phone = aPhone();
     phone.fetch = async () =>
@@ -181,6 +216,23 @@ describe('old news', () => {
       '18:12, Scheduled, To Falaknuma, 47188, Last seen at Chandanagar, 18:04, Arrives 18:50',
     ]);
   });
+
+  test.each([
+    ['18:10', '4 min late, .*may be outdated'],
+    ['18:35', 'Scheduled, .*Last seen at Chandanagar'],
+    ['17:40', 'Scheduled, .*Last seen at Chandanagar'],
+  ])(
+    'a cache from 18:04 is not live after an offline restart at %s',
+    async (time, expected) => {
+      const phone = await watching47188();
+      await phone.setOnline(false);
+      await skipTo(time);
+
+      await phone.open(LINK);
+
+      expect(sentences(/47188/)[0]).toMatch(new RegExp(expected));
+    },
+  );
 
   test('acceptance 11: offline, the cached list stays under a banner and counts down', async () => {
     const phone = await watching47188();

@@ -1,6 +1,7 @@
 import { aMovement, iso } from '@jodi/railway/test';
 import { MINUTE, SECOND } from '@jodi/railway/time';
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 import {
   aPhone,
   press,
@@ -106,7 +107,7 @@ test('offline, a board is greyed after 5 minutes and not live after 30', async (
   await wait(25 * MINUTE);
   await phone.open('/terminal');
   expect(rows()).toEqual([
-    'Charminar Express, 12760, To Tambaram, 18:25, Scheduled, Platform unknown',
+    'Charminar Express, 12760, To Tambaram, 18:25, Scheduled, Was last expected at 18:50',
   ]);
 });
 
@@ -137,4 +138,40 @@ test('a search leads to the terminal at which the train calls', async () => {
 
   expect(screen.getByRole(TAB_ROLE, { name: 'Kacheguda' })).toBeSelected();
   expect(rows()).toEqual([expect.stringContaining('12797, 20:05')]);
+});
+
+test('a search does not report "no match" while the other boards are unavailable', async () => {
+  const phone = aPhoneAtTheTerminals();
+  await phone.open('/terminal');
+  await phone.setOnline(false);
+
+  fireEvent.changeText(
+    screen.getByLabelText('Train number, name or place'),
+    '12797',
+  );
+  await wait();
+
+  expect(screen.getByText(/^The board could not be loaded/)).toBeVisible();
+});
+
+describe('on a short screen', () => {
+  const defaultWindow = Dimensions.get('window');
+
+  beforeEach(async () => {
+    Dimensions.set({ window: { ...defaultWindow, height: 400 } });
+    const phone = aPhone();
+    phone.rows[SC] = [aMovement('17012', '17:45'), charminar];
+    await phone.open('/terminal');
+  });
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  test('the board opens at the next train', () => {
+    expect(rows()).toEqual([expect.stringContaining('12760')]);
+  });
+
+  test('a button adds the earlier trains', async () => {
+    await press('Show earlier trains');
+
+    expect(rows()[0]).toContain('17012');
+  });
 });

@@ -1,9 +1,10 @@
+export { formatEmptyMessage } from './presentation/empty-message';
 export { RideRow } from './presentation/ride-row';
 export {
   direction,
-  liveStatus,
+  formatLiveStatus,
   runningDays,
-  runStatus,
+  formatRunStatus,
   whereabouts,
 } from './presentation/run-phrases';
 export { StopTimeline } from './presentation/stop-timeline/stop-timeline';

@@ -35,7 +35,7 @@ export const privacy = {
   },
   device: {
     en: 'Your saved routes, settings and searches stay on this device. The phone app keeps them out of cloud backups too.',
-    hi: 'आपके सेव किए रूट, सेटिंग और खोज इसी डिवाइस पर रहते हैं। फ़ोन ऐप उन्हें क्लाउड बैकअप में भी नहीं जाने देता।',
+    hi: 'आपके सेव किए रूट, सेटिंग और खोज इसी डिवाइस पर रहते हैं। फोन ऐप उन्हें क्लाउड बैकअप में भी नहीं जाने देता।',
     te: 'మీరు సేవ్ చేసిన రూట్లు, సెట్టింగ్‌లు, వెతికినవి ఈ పరికరంలోనే ఉంటాయి. ఫోన్ యాప్ వాటిని క్లౌడ్ బ్యాకప్‌లోకి కూడా పంపదు.',
   },
   server: {
@@ -45,7 +45,7 @@ export const privacy = {
   },
   mapTiles: {
     en: 'In the phone app, the street map comes from Apple (iPhone) or Google (Android). When it opens, they receive your IP address, device details and the area you look at, under their own privacy policies. The web app draws its own map.',
-    hi: 'फ़ोन ऐप में सड़कों का नक्शा Apple (iPhone) या Google (Android) से आता है। उसके खुलने पर उन्हें आपका IP पता, डिवाइस की जानकारी और देखा गया इलाका मिलता है, जिन पर उनकी निजता नीति लागू होती है। वेब ऐप अपना नक्शा खुद बनाता है।',
+    hi: 'फोन ऐप में सड़कों का नक्शा Apple (iPhone) या Google (Android) से आता है। उसके खुलने पर उन्हें आपका IP पता, डिवाइस की जानकारी और देखा गया इलाका मिलता है, जिन पर उनकी निजता नीति लागू होती है। वेब ऐप अपना नक्शा खुद बनाता है।',
     te: 'ఫోన్ యాప్‌లో వీధుల మ్యాప్ Apple (iPhone) లేదా Google (Android) నుంచి వస్తుంది. అది తెరిచినప్పుడు మీ IP చిరునామా, పరికరం వివరాలు, మీరు చూసే ప్రాంతం వారికి చేరతాయి. వాటికి వారి గోప్యతా విధానాలు వర్తిస్తాయి. వెబ్ యాప్ తన మ్యాప్ తానే గీస్తుంది.',
   },
 } as const;

@@ -5,7 +5,7 @@ export const articles = {
     te: 'సహాయం కోసం ఫోన్ చేయండి',
   },
   railwayHelp: { en: 'Railway help', hi: 'रेलवे सहायता', te: 'రైల్వే సహాయం' },
-  emergency: { en: 'Emergency', hi: 'आपातकाल', te: 'అత్యవసరం' },
+  emergency: { en: 'Emergency', hi: 'आपात सहायता', te: 'అత్యవసరం' },
   call: {
     en: 'Call {{number}}',
     hi: 'फोन करें: {{number}}',
@@ -29,7 +29,7 @@ export const articles = {
   },
   revised: {
     en: 'Last changed {{date}}',
-    hi: 'आख़िरी बदलाव {{date}}',
+    hi: 'आखिरी बदलाव {{date}}',
     te: 'చివరి మార్పు {{date}}',
   },
   gone: {

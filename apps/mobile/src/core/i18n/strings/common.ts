@@ -35,7 +35,7 @@ export const screens = {
   },
   terminal: { en: 'Terminal Status', hi: 'टर्मिनल स्थिति', te: 'టెర్మినల్ స్థితి' },
   timetable: { en: 'Timetable', hi: 'समय सारणी', te: 'టైమ్ టేబుల్' },
-  map: { en: 'Route Map', hi: 'रूट मैप', te: 'రూట్ మ్యాప్' },
+  map: { en: 'Route Map', hi: 'रूट का नक्शा', te: 'రూట్ మ్యాప్' },
   routes: { en: 'Routes', hi: 'रूट', te: 'రూట్లు' },
   fares: { en: 'Fares & Passes', hi: 'किराया और पास', te: 'చార్జీలు, పాస్‌లు' },
   nearest: { en: 'Nearest Station', hi: 'नज़दीकी स्टेशन', te: 'దగ్గరి స్టేషన్' },

@@ -5,7 +5,7 @@ export const fares = {
     te: 'దూరం, చార్జీలు చూడటానికి మీ స్టేషన్లు ఎంచుకోండి.',
   },
   single: { en: 'Single fare', hi: 'एक तरफ़ का किराया', te: 'ఒకవైపు చార్జీ' },
-  pass: { en: 'Monthly pass', hi: 'मासिक सीजन टिकट', te: 'నెలవారీ సీజన్ టికెట్' },
+  pass: { en: 'Monthly pass', hi: 'मासिक पास', te: 'నెలవారీ పాస్' },
   distance: { en: 'Distance', hi: 'दूरी', te: 'దూరం' },
   km: { en: '{{km}} km', hi: '{{km}} किमी', te: '{{km}} కి.మీ.' },
   aboutKm: {
@@ -34,11 +34,11 @@ export const fares = {
   breakEven: {
     en: 'Pays for itself after {{trips}} trips',
     hi: '{{trips}} यात्राओं में पैसा वसूल',
-    te: '{{trips}} ప్రయాణాలతో ఖర్చు తీరుతుంది',
+    te: '{{trips}} ప్రయాణాలతో గిట్టుబాటు అవుతుంది',
   },
   noPass: {
     en: 'No pass price is known for this distance.',
-    hi: 'इस दूरी के पास की कीमत उपलब्ध नहीं है।',
+    hi: 'इस दूरी के लिए मासिक पास की कीमत उपलब्ध नहीं है।',
     te: 'ఈ దూరానికి పాస్ ధర తెలియదు.',
   },
   indicative: {

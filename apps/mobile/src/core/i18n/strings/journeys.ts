@@ -46,7 +46,7 @@ export const live = {
     hi: 'अभी पता नहीं चल पा रहा कि ट्रेनें कहाँ हैं।',
     te: 'రైళ్లు ఎక్కడ ఉన్నాయో ఇప్పుడు తెలియడం లేదు.',
   },
-  withChange: { en: 'With a change', hi: 'ट्रेन बदलकर', te: 'రైలు మారి' },
+  withChange: { en: 'With a change', hi: 'ट्रेन बदलकर', te: 'రైలు మార్పుతో' },
   soonerWithChange: {
     en: 'Sooner with a change',
     hi: 'ट्रेन बदलकर जल्दी पहुँचें',

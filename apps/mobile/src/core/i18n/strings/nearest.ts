@@ -1,7 +1,7 @@
 export const nearest = {
   search: {
     en: 'Locality or landmark',
-    hi: 'इलाक़ा या लैंडमार्क',
+    hi: 'इलाका या लैंडमार्क',
     te: 'ప్రాంతం లేదా ల్యాండ్‌మార్క్',
   },
   hint: {
@@ -11,7 +11,7 @@ export const nearest = {
   },
   notFound: {
     en: 'Locality not found. Try a nearby landmark',
-    hi: 'इलाक़ा नहीं मिला। पास का कोई लैंडमार्क लिखकर देखें',
+    hi: 'इलाका नहीं मिला। पास का कोई लैंडमार्क लिखकर देखें',
     te: 'ప్రాంతం దొరకలేదు. దగ్గరలోని ల్యాండ్‌మార్క్‌తో ప్రయత్నించండి',
   },
   examples: { en: 'Well-known places', hi: 'मशहूर जगहें', te: 'ప్రసిద్ధ ప్రదేశాలు' },
@@ -47,7 +47,7 @@ export const nearest = {
     hi: 'दिन में सिर्फ़ {{number}} ट्रेनें',
     te: 'రోజుకు {{number}} రైళ్లు మాత్రమే',
   },
-  showOnMap: { en: 'Show on map', hi: 'मैप पर देखें', te: 'మ్యాప్‌లో చూడండి' },
+  showOnMap: { en: 'Show on map', hi: 'नक्शे पर देखें', te: 'మ్యాప్‌లో చూడండి' },
   method: {
     en: 'Distances are in a straight line. Trains are counted both ways, and fewer may run at weekends.',
     hi: 'दूरियाँ सीधी रेखा में हैं। ट्रेनें दोनों दिशाओं की गिनी गई हैं; शनिवार और रविवार को कम चल सकती हैं।',

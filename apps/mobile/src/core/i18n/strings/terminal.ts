@@ -41,6 +41,16 @@ export const terminal = {
     hi: '{{duration}} की देरी से',
     te: '{{duration}} ఆలస్యం',
   },
+  lastExpected: {
+    en: 'Was last expected at {{time}}',
+    hi: 'पिछला अनुमानित समय {{time}}',
+    te: 'చివరి అంచనా సమయం {{time}}',
+  },
+  showEarlier: {
+    en: 'Show earlier trains',
+    hi: 'पहले की ट्रेनें दिखाएँ',
+    te: 'ఇంతకు ముందు రైళ్లు చూపించండి',
+  },
   arrived: { en: 'Arrived', hi: 'पहुँच चुकी है', te: 'చేరుకుంది' },
   departed: { en: 'Departed', hi: 'प्रस्थान कर चुकी है', te: 'బయలుదేరింది' },
   overdue: { en: 'No recent report', hi: 'ताज़ा सूचना नहीं', te: 'తాజా సమాచారం లేదు' },
@@ -66,7 +76,7 @@ export const terminal = {
   },
   noMatch: {
     en: 'No train here in the next 24 hours matches. Try its number, or where it starts or ends.',
-    hi: 'अगले 24 घंटों में यहाँ ऐसी कोई ट्रेन नहीं मिली। उसका नंबर, या पहला या आख़िरी स्टेशन लिखें।',
+    hi: 'अगले 24 घंटों में यहाँ ऐसी कोई ट्रेन नहीं मिली। उसका नंबर, या पहला या आखिरी स्टेशन लिखें।',
     te: 'రాబోయే 24 గంటల్లో ఇక్కడ అలాంటి రైలు లేదు. దాని నంబర్, లేదా మొదటి లేదా చివరి స్టేషన్‌తో వెతకండి.',
   },
   elsewhere: {

@@ -35,7 +35,7 @@ export const status = {
   onTime: { en: 'On time', hi: 'समय पर', te: 'సమయానికి' },
   early: {
     en: '{{duration}} early',
-    hi: '{{duration}} पहले',
+    hi: 'समय से {{duration}} पहले',
     te: '{{duration}} ముందుగా',
   },
   late: {

@@ -21,7 +21,7 @@ export const trains = {
   },
   lastSeen: {
     en: 'Last seen at {{station}}, {{time}}',
-    hi: 'आख़िरी बार {{station}} पर, {{time}}',
+    hi: 'आखिरी बार {{station}} पर, {{time}}',
     te: 'చివరిగా {{station}} వద్ద, {{time}}',
   },
   lateStart: { en: 'Late start', hi: 'देर से चलेगी', te: 'ఆలస్యంగా బయలుదేరుతుంది' },
@@ -40,10 +40,10 @@ export const trains = {
   passed: { en: 'Passed', hi: 'निकल चुकी', te: 'దాటింది' },
   lastLeft: {
     en: 'Last left from here',
-    hi: 'आख़िरी बार यहाँ से चली',
+    hi: 'आखिरी सूचना: यहाँ से निकली',
     te: 'చివరిగా ఇక్కడి నుంచి బయలుదేరింది',
   },
-  atPlatform: { en: 'At the platform', hi: 'प्लेटफॉर्म पर', te: 'ప్లాట్‌ఫాంపై ఉంది' },
+  atPlatform: { en: 'At the platform', hi: 'प्लेटफॉर्म पर', te: 'ప్లాట్‌ఫాం వద్ద ఉంది' },
   boardHere: { en: 'You board here', hi: 'आप यहाँ चढ़ें', te: 'మీరు ఇక్కడ ఎక్కాలి' },
   alightHere: { en: 'You get off here', hi: 'आप यहाँ उतरें', te: 'మీరు ఇక్కడ దిగాలి' },
   share: { en: 'Share this train', hi: 'यह ट्रेन शेयर करें', te: 'ఈ రైలును షేర్ చేయండి' },

@@ -1,1 +1,2 @@
+export { canBeCaught, isToCome } from './outlook';
 export { sensibleJourneys } from './sensible-journeys';

@@ -225,3 +225,17 @@ describe('a change of trains', () => {
     );
   });
 });
+
+describe('with an old report', () => {
+  test('a train that is past its time is not the next one', () => {
+    const rows = [aLiveTrain('47188', 'CDNR 18:05')];
+
+    expect(look('HTCY-SC', '18:30', { rows }).next).toBe('47227 18:42');
+  });
+
+  test('a late train stays listed after its scheduled end', () => {
+    const rows = [aLiveTrain('47188', 'SC 19:15', { delayMin: 20 })];
+
+    expect(look('KCG-FM', '19:46', { rows }).later[0]).toBe('47188 19:11');
+  });
+});

@@ -5,6 +5,7 @@ import {
   destinationOf,
   isAtPlatform,
   isGone,
+  isLive,
   isRideCancelled,
   ridesBetween,
   type Ride,
@@ -12,6 +13,7 @@ import {
 } from '@jodi/railway/runs';
 import {
   DAY,
+  HOUR,
   minutesBetween,
   WEEK,
   type Instant,
@@ -35,16 +37,19 @@ const CONNECTIONS = 3;
 // Whoever is still waiting for a cancelled train needs to be told.
 const CANCELLED_STAYS_MIN = 15;
 
+// A late train can go silent near or after its scheduled end.
+const SILENT_RUN_TIMEOUT = HOUR;
+
 const arrivalOf = ({ rides }: Journey): Instant =>
   Math.max(...rides.map(({ alight }) => alight.arrival));
 
 const byTime = (a: Ride, b: Ride): number => boardingTime(a) - boardingTime(b);
 
-function canBeCaught(ride: Ride, now: Instant): boolean {
-  const isRunning = ride.run.status.kind === 'running';
+/** After its departure time, only a live report shows that a train has not left. */
+export function canBeCaught(ride: Ride, now: Instant): boolean {
   return (
     !isRideCancelled(ride) &&
-    (isRunning || minutesBetween(now, ride.board.departure) >= 0)
+    (isLive(ride.run) || minutesBetween(now, ride.board.departure) >= 0)
   );
 }
 
@@ -60,7 +65,12 @@ function sectionOf(ride: Ride, now: Instant): keyof Outlook | undefined {
 
   // A silent train may be stuck on the way, however long ago it was due.
   const mayYetCome =
-    run.status.kind === 'silent' && destinationOf(run).arrival >= now;
+    run.status.kind === 'silent' &&
+    now <=
+      Math.max(
+        destinationOf(run).arrival,
+        run.status.seen.at + SILENT_RUN_TIMEOUT,
+      );
   return mayYetCome || canBeCaught(ride, now) ? 'later' : undefined;
 }
 

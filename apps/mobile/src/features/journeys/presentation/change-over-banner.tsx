@@ -1,5 +1,9 @@
 import { network } from '@jodi/railway/bundled/network';
-import { changeOverStations } from '@jodi/railway/journeys';
+import {
+  changeOverStations,
+  changesOf,
+  type Journey,
+} from '@jodi/railway/journeys';
 import type { StationPair } from '@jodi/railway/network';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useMemo, type ReactNode } from 'react';
@@ -9,12 +13,22 @@ import { stationName } from '@/features/stations';
 
 interface Props {
   pair: StationPair;
+  /** The journey listed below the banner. Its stations are the ones named. */
+  firstJourney: Journey | undefined;
 }
 
 /** Names the change-over station, if no train runs From → To. */
-export function ChangeOverBanner({ pair }: Props): ReactNode {
+export function ChangeOverBanner({ pair, firstJourney }: Props): ReactNode {
   const locale = useLocale();
-  const ids = useMemo(() => changeOverStations(network, pair), [pair]);
+  const shortestPathIds = useMemo(
+    () => changeOverStations(network, pair),
+    [pair],
+  );
+  if (shortestPathIds.length === 0) return null;
+
+  const ids = firstJourney
+    ? changesOf(firstJourney).map(({ stationId }) => stationId)
+    : shortestPathIds;
   const stations = ids.map((id) => stationName(locale, id)).join(', ');
   return (
     ids.length > 0 && (

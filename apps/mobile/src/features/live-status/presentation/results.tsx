@@ -1,10 +1,10 @@
 import type { StationPair } from '@jodi/railway/network';
-import { freshnessAt, runKey, type Ride } from '@jodi/railway/runs';
+import { runKey, type Ride } from '@jodi/railway/runs';
 import { useMemo, type ReactNode } from 'react';
 import { Note } from '@/core/components/note';
 import { Section } from '@/core/components/section';
 import { FeedStamp } from '@/core/feed/feed-stamp';
-import { useLocale, type Translate } from '@/core/i18n/locale';
+import { useLocale } from '@/core/i18n/locale';
 import { FareStrip } from '@/features/fares';
 import {
   ChangeOverBanner,
@@ -12,18 +12,11 @@ import {
   nextJourneys,
   outlookFor,
 } from '@/features/journeys';
-import { RideRow, type Trains } from '@/features/trains';
+import { formatEmptyMessage, RideRow, type Trains } from '@/features/trains';
 
 interface Props {
   pair: StationPair;
   trains: Trains;
-}
-
-/** Only a fresh answer can show that no train is running. */
-function whyNoneRunning(t: Translate, { feed, now }: Trains): string {
-  if (feed.snapshot && freshnessAt(now, feed.snapshot.fetchedAt) === 'live')
-    return t('live.noneRunning');
-  return t(feed.trouble ? 'live.unknown' : 'live.looking');
 }
 
 export function Results({ pair, trains }: Props): ReactNode {
@@ -43,7 +36,7 @@ export function Results({ pair, trains }: Props): ReactNode {
 
   return (
     <>
-      <ChangeOverBanner pair={pair} />
+      <ChangeOverBanner pair={pair} firstJourney={ways[0]} />
       {atPlatform.length > 0 && (
         <Section title={t('trains.atPlatform')}>{atPlatform.map(row)}</Section>
       )}
@@ -52,7 +45,7 @@ export function Results({ pair, trains }: Props): ReactNode {
           {running.length > 0 ? (
             running.map(row)
           ) : (
-            <Note text={whyNoneRunning(t, trains)} />
+            <Note text={formatEmptyMessage(t, trains, t('live.noneRunning'))} />
           )}
         </Section>
       )}

@@ -2,10 +2,11 @@ import type { StationId } from '@jodi/railway/network';
 import {
   boardingTime,
   destinationOf,
-  isRideCancelled,
   type Ride,
   type Run,
 } from '@jodi/railway/runs';
+import type { Instant } from '@jodi/railway/time';
+import { canBeCaught, isToCome } from '@/features/journeys/domain';
 import { routesAt } from './lanes';
 
 /** The next trains that leave a station by one track. */
@@ -31,16 +32,18 @@ export function ridesFrom(runs: readonly Run[], stationId: StationId): Ride[] {
   });
 }
 
-/** The first few rides each way, with any cancelled ones among them. */
-export function eachWay(rides: readonly Ride[]): Way[] {
+/** The upcoming rides by direction, until `TRAINS_EACH_WAY` of them can be caught. */
+export function groupByDirection(rides: readonly Ride[], now: Instant): Way[] {
+  const upcomingRides = rides
+    .filter((ride) => isToCome(ride, now))
+    .sort((a, b) => boardingTime(a) - boardingTime(b));
+
   const ways = new Map<StationId, Ride[]>();
-  for (const ride of [...rides].sort(
-    (a, b) => boardingTime(a) - boardingTime(b),
-  )) {
+  for (const ride of upcomingRides) {
     const towardsId = neighbourOn(ride);
     const listed = ways.get(towardsId) ?? [];
-    const running = listed.filter((each) => !isRideCancelled(each));
-    if (running.length < TRAINS_EACH_WAY)
+    const catchable = listed.filter((each) => canBeCaught(each, now));
+    if (catchable.length < TRAINS_EACH_WAY)
       ways.set(towardsId, [...listed, ride]);
   }
   // In a fixed order, so that the lists do not swap places as trains leave.

@@ -22,7 +22,9 @@ export function useChangePreferences(): (change: Partial<Preferences>) => void {
 
   return (change) => {
     store.setState(change);
-    update((chosen) => ({ ...chosen, ...change })).catch(() =>
+    // The in-memory state includes earlier changes whose write failed.
+    const inMemory = store.getState();
+    update((stored) => ({ ...stored, ...inMemory })).catch(() =>
       notify({ message: t('common.notSaved') }),
     );
   };

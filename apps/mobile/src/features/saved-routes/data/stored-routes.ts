@@ -1,15 +1,16 @@
 import * as v from 'valibot';
 import { defineStoredState } from '@/core/storage/stored-state';
 import { validRows } from '@/core/valid-rows';
-import type { SavedRoute } from '../domain/saved-route';
+import { MOST_ROUTES, type SavedRoute } from '../domain/saved-route';
 
 const savedRouteSchema = v.object({
   id: v.string(),
   fromId: v.string(),
   toId: v.string(),
-  label: v.string(),
-  order: v.number(),
-  createdAt: v.string(),
+  // A route with a valid id and stations is kept, whatever the other fields hold.
+  label: v.fallback(v.string(), ''),
+  order: v.fallback(v.number(), MOST_ROUTES),
+  createdAt: v.fallback(v.string(), ''),
 });
 
 export const storedRoutes = defineStoredState<SavedRoute[]>({

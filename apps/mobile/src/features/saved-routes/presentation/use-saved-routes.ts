@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { useLocale } from '@/core/i18n/locale';
 import { useNotify, type Notice } from '@/core/notice/notice';
@@ -9,6 +10,27 @@ import { MOST_ROUTES, type SavedRoute } from '../domain/saved-route';
 /** In the rider's order. Undefined until storage has answered. */
 export function useSavedRoutes(): SavedRoute[] | undefined {
   return useStore(storedRoutes(useServices()).store);
+}
+
+/** Shows a notice with Retry if the saved routes could not be read at start. */
+export function useReadFailureNotice(): void {
+  const { loaded, update } = storedRoutes(useServices());
+  const { t } = useLocale();
+  const notify = useNotify();
+
+  function showNotice(): void {
+    const retryRead = (): void =>
+      void update((routes) => routes).catch(showNotice);
+    notify({
+      message: t('saved.notRead'),
+      action: { label: t('common.retry'), onPress: retryRead },
+    });
+  }
+
+  const onReadFailure = useEffectEvent(showNotice);
+  useEffect(() => {
+    loaded.catch(() => onReadFailure());
+  }, [loaded]);
 }
 
 /** Saves an edit, then gives the rider its notice or the reason why not. */

@@ -55,3 +55,14 @@ test.each([
 ])('among departures, "%s" finds %j', (query, trainNos) => {
   expect(findTrains(query).map(({ trainNo }) => trainNo)).toEqual(trainNos);
 });
+
+test('an expired board still sorts a late train by its last expected time', () => {
+  const late = aMovement('1', '16:00', { expected: iso('19:00') });
+
+  const rows = listedRows([late, aMovement('2', '18:10')], 'expired', now);
+
+  expect(rows).toMatchObject([
+    { trainNo: '2' },
+    { trainNo: '1', expected: null, lastExpectedAt: india('19:00') },
+  ]);
+});

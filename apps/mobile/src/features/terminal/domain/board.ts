@@ -1,5 +1,6 @@
 import {
   isOnBoard,
+  minutesLate,
   movementTime,
   standingOf,
   type Standing,
@@ -14,6 +15,11 @@ import type { TerminalMovement } from '@jodi/railway/wire';
 export interface BoardChoice {
   code: TerminalCode;
   kind: TerminalMovement['kind'];
+}
+
+export interface BoardRow extends TerminalMovement {
+  /** The expired `expected` time of a late train. The row is sorted by it. */
+  lastExpectedAt?: Instant;
 }
 
 const STILL_EXPECTED: Standing[] = ['early', 'onTime', 'late'];
@@ -32,8 +38,12 @@ export function farEnd(movement: TerminalMovement): Localized | undefined {
   return movement.kind === 'ARR' ? movement.origin : movement.destination;
 }
 
+function getSortTime(row: BoardRow): Instant {
+  return row.lastExpectedAt ?? movementTime(row);
+}
+
 // What has happened stays true. A forecast and a platform do not.
-function withoutForecast(movement: TerminalMovement): TerminalMovement {
+function removeForecast(movement: TerminalMovement): BoardRow {
   const { status } = movement;
   if (status === 'ARRIVED' || status === 'DEPARTED') return movement;
   return {
@@ -41,6 +51,8 @@ function withoutForecast(movement: TerminalMovement): TerminalMovement {
     expected: null,
     platform: null,
     previousPlatform: null,
+    lastExpectedAt:
+      minutesLate(movement) > 0 ? movementTime(movement) : undefined,
   };
 }
 
@@ -49,22 +61,19 @@ export function listedRows(
   rows: readonly TerminalMovement[],
   freshness: Freshness,
   now: Instant,
-): TerminalMovement[] {
+): BoardRow[] {
   const unique = new Map(rows.map((row) => [movementKey(row), row]));
   return [...unique.values()]
     .filter((row) => isOnBoard(row, now))
-    .map((row) => (freshness === 'expired' ? withoutForecast(row) : row))
-    .sort((a, b) => movementTime(a) - movementTime(b));
+    .map((row) => (freshness === 'expired' ? removeForecast(row) : row))
+    .sort((a, b) => getSortTime(a) - getSortTime(b));
 }
 
 /** How many rows are above the next train. With none to come, none are. */
-export function countEarlier(
-  rows: readonly TerminalMovement[],
-  now: Instant,
-): number {
+export function countEarlier(rows: readonly BoardRow[], now: Instant): number {
   const next = rows.findIndex(
     (row) =>
-      movementTime(row) >= now || STILL_EXPECTED.includes(standingOf(row, now)),
+      getSortTime(row) >= now || STILL_EXPECTED.includes(standingOf(row, now)),
   );
   return Math.max(0, next);
 }

@@ -1,12 +1,11 @@
 import { LANGUAGES, localize } from '@jodi/railway/language';
 import { createMatcher, type Matcher } from '@jodi/railway/search';
-import type { TerminalMovement } from '@jodi/railway/wire';
-import { farEnd } from './board';
+import { farEnd, type BoardRow } from './board';
 
 /** A search by number, name or place, in any script, that keeps the rows' order. */
 export function createTrainFinder(
-  rows: readonly TerminalMovement[],
-): Matcher<TerminalMovement> {
+  rows: readonly BoardRow[],
+): Matcher<BoardRow> {
   const match = createMatcher(rows, (row) => ({
     code: row.trainNo,
     names: [row.trainName, farEnd(row)].flatMap((name) =>
@@ -14,7 +13,7 @@ export function createTrainFinder(
     ),
   }));
 
-  function find(query: string): TerminalMovement[] {
+  function find(query: string): BoardRow[] {
     const found = new Set(query.trim() ? match(query) : rows);
     return rows.filter((row) => found.has(row));
   }

@@ -1,20 +1,22 @@
 import { MINUTE } from '@jodi/railway/time';
-import type { TerminalMovement } from '@jodi/railway/wire';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
+import { Button } from '@/core/components/button';
 import { useScrollProps } from '@/core/components/scroll-body';
-import { countEarlier, movementKey } from '../domain/board';
+import { useLocale } from '@/core/i18n/locale';
+import { themedStyles } from '@/core/theme/use-colors';
+import { countEarlier, movementKey, type BoardRow } from '../domain/board';
 import { MovementRow } from './movement-row';
 import { useScrollPastHeader } from './use-scroll-past-header';
 import type { Terminal } from './use-terminal';
 
 interface Props {
-  rows: TerminalMovement[];
+  rows: BoardRow[];
   terminal: Terminal;
   whenEmpty: ReactElement;
   /** Scroll with the rows, where there is no room to fix them above. */
   controls?: ReactNode;
-  opensAtNextTrain?: boolean;
+  opensAtNextTrain: boolean;
 }
 
 // Whoever is watching a train must see it arrive or leave.
@@ -27,30 +29,51 @@ export function BoardList({
   controls,
   opensAtNextTrain,
 }: Props): ReactNode {
-  const { listProps, onHeaderLayout } = useScrollPastHeader<TerminalMovement>();
+  const { t } = useLocale();
+  const styles = useStyles();
+  const { listProps, onHeaderLayout } = useScrollPastHeader<BoardRow>();
   const [openedAt] = useState(age.now);
-  const earlier = opensAtNextTrain
-    ? countEarlier(rows, Math.max(openedAt, age.now - STAYS_IN_SIGHT))
-    : 0;
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  const earlierCount =
+    opensAtNextTrain && !isExpanded
+      ? countEarlier(rows, Math.max(openedAt, age.now - STAYS_IN_SIGHT))
+      : 0;
+
+  // Scrolling past the earlier rows would hide `controls`, so a button replaces them.
+  const header = controls ? (
+    <>
+      {controls}
+      {earlierCount > 0 && (
+        <Button
+          look="plain"
+          label={t('terminal.showEarlier')}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </>
+  ) : (
+    <View onLayout={onHeaderLayout}>
+      {rows.slice(0, earlierCount).map((row) => (
+        <MovementRow key={movementKey(row)} movement={row} age={age} />
+      ))}
+    </View>
+  );
 
   return (
     <FlatList
       {...useScrollProps(feed.refresh)}
       {...listProps}
-      data={rows.slice(earlier)}
+      style={!controls && rows.length > 0 && styles.topBorder}
+      data={rows.slice(earlierCount)}
       keyExtractor={movementKey}
       renderItem={({ item }) => <MovementRow movement={item} age={age} />}
       ListEmptyComponent={whenEmpty}
-      ListHeaderComponent={
-        <>
-          {controls}
-          <View onLayout={onHeaderLayout}>
-            {rows.slice(0, earlier).map((row) => (
-              <MovementRow key={movementKey(row)} movement={row} age={age} />
-            ))}
-          </View>
-        </>
-      }
+      ListHeaderComponent={header}
     />
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  topBorder: { borderTopWidth: 1, borderColor: colors.hairline },
+}));

@@ -3,12 +3,12 @@ import { dateAt, formatClock, type Instant } from '@jodi/railway/time';
 import type { TerminalMovement } from '@jodi/railway/wire';
 import type { Locale, Translate } from '@/core/i18n/locale';
 import { line } from '@/core/i18n/phrases';
-import { delayStatus, type Status } from '@/core/i18n/status-phrases';
 import {
-  formatDay,
-  formatDuration,
-  formatMoment,
-} from '@/core/i18n/time-phrases';
+  delayStatus,
+  formatCancellation,
+  type Status,
+} from '@/core/i18n/status-phrases';
+import { formatDay, formatDuration } from '@/core/i18n/time-phrases';
 import { farEnd } from '../domain/board';
 import type { Age } from './use-terminal';
 
@@ -25,9 +25,9 @@ export function trainLine(
 export function movementStatus(
   t: Translate,
   movement: TerminalMovement,
-  { now, fetchedAt, freshness }: Age,
+  age: Age,
 ): Status {
-  const standing = standingOf(movement, now);
+  const standing = standingOf(movement, age.now);
   const delay = minutesLate(movement);
   switch (standing) {
     case 'scheduled':
@@ -47,15 +47,7 @@ export function movementStatus(
     case 'departed':
       return { text: t('terminal.departed'), color: 'muted' };
     case 'cancelled':
-      return {
-        text:
-          freshness === 'live'
-            ? t('status.cancelled')
-            : t('status.cancelledAsOf', {
-                time: formatMoment(t, fetchedAt, now),
-              }),
-        color: 'danger',
-      };
+      return formatCancellation(t, age);
   }
 }
 

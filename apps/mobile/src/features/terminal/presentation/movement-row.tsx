@@ -1,6 +1,5 @@
 import { movementTime } from '@jodi/railway/board';
 import { formatClock } from '@jodi/railway/time';
-import type { TerminalMovement } from '@jodi/railway/wire';
 import { memo, type ReactNode } from 'react';
 import { ListRow } from '@/core/components/list-row';
 import { StatusText } from '@/core/components/status-text';
@@ -8,6 +7,7 @@ import { Text } from '@/core/components/text';
 import { useLocale } from '@/core/i18n/locale';
 import { sentence } from '@/core/i18n/phrases';
 import { formatMoment, formatOtherDay } from '@/core/i18n/time-phrases';
+import type { BoardRow } from '../domain/board';
 import {
   formerTime,
   movementStatus,
@@ -18,7 +18,7 @@ import { PlatformBadge } from './platform-badge';
 import type { Age } from './use-terminal';
 
 interface Props {
-  movement: TerminalMovement;
+  movement: BoardRow;
   age: Age;
 }
 
@@ -28,11 +28,15 @@ export const MovementRow = memo(function MovementRow({
 }: Props): ReactNode {
   const locale = useLocale();
   const { t } = locale;
-  const { platform } = movement;
+  const { platform, lastExpectedAt } = movement;
   const time = movementTime(movement);
 
   const isCancelled = movement.status === 'CANCELLED';
-  const isOutdated = age.freshness === 'outdated' && !isCancelled;
+  // An expired board keeps no live data except a completed arrival or departure.
+  const isOutdated =
+    age.freshness === 'expired'
+      ? movement.status === 'ARRIVED'
+      : age.freshness === 'outdated' && !isCancelled;
   const isGrey = isOutdated || isCancelled || movement.status === 'DEPARTED';
   const isChanged = Boolean(platform && movement.previousPlatform) && !isGrey;
   const color = isGrey ? 'muted' : 'text';
@@ -42,7 +46,12 @@ export const MovementRow = memo(function MovementRow({
   const day = formatOtherDay(t, time, age.now);
   const former = formerTime(t, movement, age.now);
   const status = movementStatus(t, movement, age);
-  const note = platformNote(t, movement, age);
+  const note =
+    lastExpectedAt && !isCancelled
+      ? t('terminal.lastExpected', {
+          time: formatMoment(t, lastExpectedAt, age.now),
+        })
+      : platformNote(t, movement, age);
   const warning = isOutdated && t('status.outdated');
 
   return (

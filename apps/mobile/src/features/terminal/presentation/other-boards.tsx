@@ -14,12 +14,13 @@ import { sentence } from '@/core/i18n/phrases';
 import { stationName } from '@/features/stations';
 import { createTrainFinder } from '../domain/find-trains';
 import { chooseBoard } from './board-choice';
+import { getMissingDataReason } from './missing-data';
 import { trainLine } from './movement-phrases';
-import { useTerminal } from './use-terminal';
+import { useTerminal, type Terminal } from './use-terminal';
 
 interface Props {
   code: TerminalCode;
-  rowsHere: TerminalMovement[];
+  terminal: Terminal;
   query: string;
 }
 
@@ -30,13 +31,13 @@ const OTHER_TERMINALS = {
 } as const;
 
 /** Looks on the other five boards for a train that this one lacks. */
-export function OtherBoards({ code, rowsHere, query }: Props): ReactNode {
+export function OtherBoards({ code, terminal, query }: Props): ReactNode {
   const { t } = useLocale();
   const first = useTerminal(OTHER_TERMINALS[code][0]);
   const second = useTerminal(OTHER_TERMINALS[code][1]);
   const findTrains = useMemo(
-    () => createTrainFinder([...rowsHere, ...first.rows, ...second.rows]),
-    [rowsHere, first.rows, second.rows],
+    () => createTrainFinder([...terminal.rows, ...first.rows, ...second.rows]),
+    [terminal.rows, first.rows, second.rows],
   );
   // One pointer will do for today's run and tomorrow's.
   const found = new Map(
@@ -47,13 +48,11 @@ export function OtherBoards({ code, rowsHere, query }: Props): ReactNode {
   );
 
   if (found.size === 0) {
-    const isLooking = [first, second].some(
-      ({ feed }) => !feed.snapshot && !feed.trouble,
-    );
+    const reason = getMissingDataReason([terminal, first, second]);
     return (
       <EmptyState
         icon={Search}
-        message={t(isLooking ? 'terminal.looking' : 'terminal.noMatch')}
+        message={t(`terminal.${reason ?? 'noMatch'}`)}
       />
     );
   }

@@ -54,6 +54,7 @@ export function TerminalScreen(): ReactNode {
   );
   const list = {
     rows: found,
+    opensAtNextTrain: !query,
     terminal,
     whenEmpty: (
       <EmptyBoard code={choice.code} terminal={terminal} query={query} />
@@ -76,7 +77,6 @@ export function TerminalScreen(): ReactNode {
           <BoardList
             key={`${choice.code} ${choice.kind} ${query && 'search'}`}
             {...list}
-            opensAtNextTrain={!query}
           />
         </>
       )}

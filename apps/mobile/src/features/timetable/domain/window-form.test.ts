@@ -53,3 +53,15 @@ test('a chosen day that has gone by gives way to today', () => {
     between('08:00', '10:00'),
   );
 });
+
+test.each([
+  ['2027-01-14 00:05', '2027-01-13'],
+  ['2027-01-14 02:00', '2027-01-14'],
+])(
+  'at %s, a window chosen as 23:45–01:50 starts on %s',
+  (time, expectedDate) => {
+    const choice = withTime({}, { start: at('23:45') }, india('23:50'));
+
+    expect(formFor(choice, india(time)).date).toBe(expectedDate);
+  },
+);

@@ -38,21 +38,28 @@ function defaultTimes(now: Instant): Times {
   return { start, end, endsNextDay: end < start };
 }
 
+function getEndTime({ date, end, endsNextDay }: WindowForm): Instant {
+  return instantOn(date, end) + (endsNextDay ? DAY : 0);
+}
+
 export function formFor(
   { date, times, endsNextDay }: WindowChoice,
   now: Instant,
 ): WindowForm {
   const today = dateAt(now);
   const shown = times ?? defaultTimes(now);
-  return {
+  const form = {
     ...shown,
-    date: date && date > today ? date : today,
+    date: date ?? today,
     endsNextDay: endsNextDay ?? shown.endsNextDay,
   };
+  // Chosen `times` that span midnight keep yesterday's `date` until they end.
+  const isInProgress = times !== undefined && now <= getEndTime(form);
+  return form.date > today || isInProgress ? form : { ...form, date: today };
 }
 
 /**
- * Setting one time pins both. A "Next day" that came on by itself lasts only
+ * Setting one time pins both, and the date. A "Next day" that came on by itself lasts only
  * while the window still crosses midnight.
  */
 export function withTime(
@@ -66,19 +73,15 @@ export function withTime(
   };
   return {
     ...choice,
+    date: formFor(choice, now).date,
     times: { start, end, endsNextDay: endsNextDay && end <= start },
   };
 }
 
-export function windowOf({
-  date,
-  start,
-  end,
-  endsNextDay,
-}: WindowForm): TimeWindow | WindowProblem {
+export function windowOf(form: WindowForm): TimeWindow | WindowProblem {
   const window = {
-    start: instantOn(date, start),
-    end: instantOn(date, end) + (endsNextDay ? DAY : 0),
+    start: instantOn(form.date, form.start),
+    end: getEndTime(form),
   };
   if (window.end <= window.start) return 'endNotAfterStart';
   return window.end - window.start > DAY ? 'longerThanADay' : window;

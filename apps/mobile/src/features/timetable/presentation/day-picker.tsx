@@ -1,6 +1,7 @@
 import {
   dateAt,
   DAY,
+  startOfDate,
   weekdayOf,
   type Instant,
   type ServiceDate,
@@ -22,7 +23,11 @@ interface Props {
 
 export function DayPicker({ value, now, onChange }: Props): ReactNode {
   const { t } = useLocale();
-  const week = Array.from({ length: 7 }, (_, days) => dateAt(now + days * DAY));
+  // `value` is yesterday while a window that spans midnight is in progress.
+  const weekStart = Math.min(now, startOfDate(value));
+  const week = Array.from({ length: 7 }, (_, days) =>
+    dateAt(weekStart + days * DAY),
+  );
   return (
     <SegmentedControl
       label={t('timetable.day')}

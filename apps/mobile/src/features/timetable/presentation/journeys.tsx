@@ -48,7 +48,7 @@ export function Journeys({
 
   return (
     <>
-      <ChangeOverBanner pair={pair} />
+      <ChangeOverBanner pair={pair} firstJourney={journeys[0] ?? next} />
       {journeys.map(renderJourney)}
       {journeys.length === 0 && (
         <Note text={t(next ? 'timetable.empty' : 'journeys.none')} />

@@ -12,7 +12,7 @@ import { line } from '@/core/i18n/phrases';
 import { formatDay, formatDuration } from '@/core/i18n/time-phrases';
 import {
   runningDays,
-  runStatus,
+  formatRunStatus,
   TrainRow,
   type Trains,
 } from '@/features/trains';
@@ -42,7 +42,9 @@ export function ScheduledRow({
       time={board.departure}
       when={date === day ? undefined : formatDay(t, date, trains.now)}
       status={
-        isRideCancelled(ride) ? runStatus(t, trains, run, true) : undefined
+        isRideCancelled(ride)
+          ? formatRunStatus(t, trains, run, [board, alight])
+          : undefined
       }
       details={[
         line(run.trainNo, trip && runningDays(t, trip.daysMask)),

@@ -45,7 +45,9 @@ export function TimetableScreen(): ReactNode {
         <WindowFields
           form={form}
           onTime={(change) => setChoice(withTime(choice, change, now))}
-          onNextDay={(endsNextDay) => setChoice({ ...choice, endsNextDay })}
+          onNextDay={(endsNextDay) =>
+            setChoice({ ...choice, date: form.date, endsNextDay })
+          }
         />
         <OldTimetableBanner trains={trains} />
         {typeof window === 'string' ? (

@@ -25,3 +25,9 @@ test("a link's date is kept, unless it is no date or the train rests then", () =
   expect(dateOf('47187', '18:00', { date: '2027-01-16' })).toBe('2027-01-13');
   expect(dateOf('47187', '18:00', { date: '2027-02-30' })).toBe('2027-01-13');
 });
+
+test('a running special is found before the next scheduled run of its number', () => {
+  const rows = [aLiveTrain('47187', 'FNB 2027-01-16 18:05')];
+
+  expect(dateOf('47187', '2027-01-16 18:05', { rows })).toBe('2027-01-16');
+});

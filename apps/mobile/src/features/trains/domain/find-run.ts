@@ -6,7 +6,7 @@ import {
   type Instant,
 } from '@jodi/railway/time';
 
-interface Wanted {
+interface RunQuery {
   trainNo: string;
   date?: string;
 }
@@ -14,13 +14,13 @@ interface Wanted {
 /** A train's run on a date or, failing that, the one under way or next to go. */
 export function findRun(
   runsDuring: RunsDuring,
-  { trainNo, date = '' }: Wanted,
+  { trainNo, date = '' }: RunQuery,
   now: Instant,
 ): Run | undefined {
   const runsFrom = (start: Instant, length: number): Run[] =>
-    runsDuring({ start, end: start + length }).filter(
-      (run) => run.trainNo === trainNo,
-    );
+    runsDuring({ start, end: start + length })
+      .filter((run) => run.trainNo === trainNo)
+      .sort((a, b) => a.calls[0].departure - b.calls[0].departure);
 
   const dated = isServiceDate(date)
     ? runsFrom(startOfDate(date), 0).find((run) => run.serviceDate === date)

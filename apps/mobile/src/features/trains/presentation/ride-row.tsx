@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { useLocale } from '@/core/i18n/locale';
 import { line } from '@/core/i18n/phrases';
 import { formatCountdown, formatOtherDay } from '@/core/i18n/time-phrases';
-import { runStatus, whereabouts } from './run-phrases';
+import { formatRunStatus, whereabouts } from './run-phrases';
 import { TrainRow, type TrainRowProps } from './train-row';
 import type { Trains } from './use-trains';
 
@@ -48,7 +48,7 @@ export function RideRow({ trains, ...props }: Props): ReactNode {
           ? formatCountdown(t, time, now)
           : formatOtherDay(t, time, now)
       }
-      status={runStatus(t, trains, run, isCancelled)}
+      status={formatRunStatus(t, trains, run, [board, alight])}
       details={
         place && onward
           ? [line(run.trainNo, place), onward]

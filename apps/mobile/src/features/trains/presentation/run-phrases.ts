@@ -2,6 +2,7 @@ import {
   destinationOf,
   isLive,
   isOutdated,
+  type Call,
   type Run,
 } from '@jodi/railway/runs';
 import {
@@ -12,7 +13,11 @@ import {
 } from '@jodi/railway/time';
 import type { Locale, Translate } from '@/core/i18n/locale';
 import { line } from '@/core/i18n/phrases';
-import { delayStatus, type Status } from '@/core/i18n/status-phrases';
+import {
+  delayStatus,
+  formatCancellation,
+  type Status,
+} from '@/core/i18n/status-phrases';
 import { formatMoment, formatWeekday } from '@/core/i18n/time-phrases';
 import { stationName } from '@/features/stations';
 import type { Trains } from './use-trains';
@@ -41,25 +46,26 @@ export function whereabouts(
     : t('trains.lastSeen', { station, time: formatMoment(t, at, now) });
 }
 
-/** @param isCancelled The run will miss the stops that the rider needs. */
-export function runStatus(
+/** @param calls The calls that the rider uses. The first one's delay is shown. */
+export function formatRunStatus(
   t: Translate,
   { feed, now }: Trains,
   { status }: Run,
-  isCancelled = status.kind === 'cancelled',
+  calls: readonly Call[] = [],
 ): Status {
-  if (isCancelled) {
-    // A cancellation does not age, but out of touch it may have been undone.
-    const asOf = feed.trouble && feed.snapshot?.fetchedAt;
-    return {
-      text: asOf
-        ? t('status.cancelledAsOf', { time: formatMoment(t, asOf, now) })
-        : t('status.cancelled'),
-      color: 'danger',
-    };
+  if (status.kind === 'cancelled' || calls.some((call) => call.isCancelled)) {
+    const fetchedAt = feed.snapshot?.fetchedAt ?? now;
+    return formatCancellation(t, {
+      now,
+      fetchedAt,
+      hasFailed: feed.trouble !== undefined,
+    });
   }
   if ('delayMin' in status) {
-    const { text, color } = delayStatus(t, status.delayMin);
+    const { text, color } = delayStatus(
+      t,
+      calls[0]?.delayMin ?? status.delayMin,
+    );
     return { text, color: status.isOutdated ? 'muted' : color };
   }
   const isFinished = status.kind === 'finished';
@@ -70,8 +76,13 @@ export function runStatus(
 }
 
 /** A run's status and how fresh it is, for where no heading says so. */
-export function liveStatus(t: Translate, trains: Trains, run: Run): Status {
-  const { text, color } = runStatus(t, trains, run);
+export function formatLiveStatus(
+  t: Translate,
+  trains: Trains,
+  run: Run,
+  calls?: readonly Call[],
+): Status {
+  const { text, color } = formatRunStatus(t, trains, run, calls);
   return {
     text: line(
       isLive(run) && t('status.live'),

@@ -8,7 +8,7 @@ import { ScrollBody } from '@/core/components/scroll-body';
 import { Section } from '@/core/components/section';
 import { useLocale } from '@/core/i18n/locale';
 import { LanguageToggle } from '@/features/preferences';
-import { useSavedRoutes } from '@/features/saved-routes';
+import { useReadFailureNotice, useSavedRoutes } from '@/features/saved-routes';
 import { PLAN_AND_LEARN, RIGHT_NOW } from '../destinations';
 import { NoSavedRoutes } from './no-saved-routes';
 import { RouteCards } from './route-cards';
@@ -17,6 +17,7 @@ import { Tiles } from './tiles';
 export function HomeScreen(): ReactNode {
   const { t } = useLocale();
   const routes = useSavedRoutes();
+  useReadFailureNotice();
 
   return (
     <Screen

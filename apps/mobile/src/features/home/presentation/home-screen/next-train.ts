@@ -17,8 +17,8 @@ import {
 import { nextJourneys, type Outlook } from '@/features/journeys';
 import { stationName } from '@/features/stations';
 import {
-  liveStatus,
-  runStatus,
+  formatLiveStatus,
+  formatRunStatus,
   whereabouts,
   type Trains,
 } from '@/features/trains';
@@ -49,6 +49,7 @@ export function describeNextTrain(
   if (!next) return { detail: t('journeys.none') };
 
   const [ride] = next.rides;
+  const followingRide = following?.rides[0];
   const time = boardingTime(ride);
   const day =
     time - now > LONGEST_COUNTDOWN_OVERNIGHT
@@ -65,7 +66,7 @@ export function describeNextTrain(
     when: isOutdated(ride.run)
       ? undefined
       : (day ?? formatCountdown(t, time, now)),
-    status: liveStatus(t, trains, ride.run),
+    status: formatLiveStatus(t, trains, ride.run, [ride.board]),
     detail: line(
       ride.run.trainNo,
       ...changesOf(next).map(({ stationId }) =>
@@ -77,13 +78,17 @@ export function describeNextTrain(
       cancelled[0] &&
       line(
         cancelled.map(momentOf).join(', '),
-        runStatus(t, trains, cancelled[0].run, true).text,
+        formatRunStatus(t, trains, cancelled[0].run, [
+          cancelled[0].board,
+          cancelled[0].alight,
+        ]).text,
       ),
     following:
-      following &&
+      followingRide &&
       line(
-        t('home.following', { time: momentOf(following.rides[0]) }),
-        liveStatus(t, trains, following.rides[0].run).text,
+        t('home.following', { time: momentOf(followingRide) }),
+        formatLiveStatus(t, trains, followingRide.run, [followingRide.board])
+          .text,
       ),
   };
 }

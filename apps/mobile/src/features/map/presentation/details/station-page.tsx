@@ -8,10 +8,9 @@ import { Section } from '@/core/components/section';
 import { Text } from '@/core/components/text';
 import { useLocale } from '@/core/i18n/locale';
 import { line } from '@/core/i18n/phrases';
-import { isToCome } from '@/features/journeys';
 import { stationName } from '@/features/stations';
 import { RideRow, type Trains } from '@/features/trains';
-import { eachWay, ridesFrom } from '../../domain/departures';
+import { groupByDirection, ridesFrom } from '../../domain/departures';
 import { routesAt } from '../../domain/lanes';
 import type { Choice } from '../../domain/scene';
 import { RouteKey } from '../marks/route-key';
@@ -33,9 +32,7 @@ export function StationPage({
 }: Props): ReactNode {
   const locale = useLocale();
   const { t, local } = locale;
-  const ways = eachWay(
-    ridesFrom(runs, station.id).filter((ride) => isToCome(ride, trains.now)),
-  );
+  const ways = groupByDirection(ridesFrom(runs, station.id), trains.now);
 
   return (
     <Page

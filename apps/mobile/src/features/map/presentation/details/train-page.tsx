@@ -7,7 +7,7 @@ import { line } from '@/core/i18n/phrases';
 import { formatOtherDay } from '@/core/i18n/time-phrases';
 import {
   direction,
-  liveStatus,
+  formatLiveStatus,
   StopTimeline,
   type Trains,
 } from '@/features/trains';
@@ -27,7 +27,7 @@ export function TrainPage({
 }: Props): ReactNode {
   const locale = useLocale();
   const { t } = locale;
-  const status = liveStatus(t, trains, run);
+  const status = formatLiveStatus(t, trains, run);
   return (
     <Page
       {...actions}

@@ -12,7 +12,7 @@ import { space, TOUCH_SIZE } from '@/core/theme/tokens';
 import { RouteRail, stationName } from '@/features/stations';
 import {
   direction,
-  liveStatus,
+  formatLiveStatus,
   whereabouts,
   type Trains,
 } from '@/features/trains';
@@ -77,7 +77,7 @@ function TrainRow({
 }: RowProps<'run'>): ReactNode {
   const locale = useLocale();
   const title = line(run.trainNo, direction(locale, run));
-  const status = liveStatus(locale.t, trains, run);
+  const status = formatLiveStatus(locale.t, trains, run);
   return (
     <Tappable
       aria-label={sentence(

@@ -7,7 +7,7 @@ import { useLocale } from '@/core/i18n/locale';
 import { line } from '@/core/i18n/phrases';
 import { formatDay } from '@/core/i18n/time-phrases';
 import { PairName } from '@/features/stations';
-import { liveStatus, runningDays, whereabouts } from '../run-phrases';
+import { formatLiveStatus, runningDays, whereabouts } from '../run-phrases';
 import type { Trains } from '../use-trains';
 
 interface Props {
@@ -19,7 +19,7 @@ export function RunSummary({ run, trains }: Props): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const trip = network.trip(run.trainNo);
-  const status = liveStatus(t, trains, run);
+  const status = formatLiveStatus(t, trains, run);
 
   return (
     <Card>

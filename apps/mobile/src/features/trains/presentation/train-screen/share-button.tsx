@@ -9,7 +9,7 @@ import { formatMoment } from '@/core/i18n/time-phrases';
 import { useNotify } from '@/core/notice/notice';
 import { shareText } from '@/core/share/share-text';
 import { stationName } from '@/features/stations';
-import { liveStatus, runStatus, whereabouts } from '../run-phrases';
+import { formatLiveStatus, formatRunStatus, whereabouts } from '../run-phrases';
 import type { Trains } from '../use-trains';
 
 interface Props {
@@ -24,8 +24,8 @@ function describe(locale: Locale, { run, trains, toId }: Props): string {
   const end =
     run.calls.find((call) => call.stationId === toId) ?? destinationOf(run);
   const status = end.isCancelled
-    ? runStatus(t, trains, run, true)
-    : liveStatus(t, trains, run);
+    ? formatRunStatus(t, trains, run, [end])
+    : formatLiveStatus(t, trains, run, [end]);
   return line(
     `MMTS ${run.trainNo}`,
     whereabouts(locale, run, trains.now),

@@ -7,6 +7,7 @@ import { ScrollBody } from '@/core/components/scroll-body';
 import { useLocale } from '@/core/i18n/locale';
 import { useLinkCode, useLinkParam } from '@/core/navigation/use-link-param';
 import { findRun } from '../../domain/find-run';
+import { formatEmptyMessage } from '../empty-message';
 import { StopTimeline } from '../stop-timeline/stop-timeline';
 import { TrainsBanner } from '../trains-banner';
 import { useTrains } from '../use-trains';
@@ -40,7 +41,7 @@ export function TrainScreen(): ReactNode {
         ) : (
           <EmptyState
             icon={SearchX}
-            message={t('trains.unknown')}
+            message={formatEmptyMessage(t, trains, t('trains.unknown'))}
             action={{
               label: t('screens.timetable'),
               onPress: () => router.replace('/timetable'),
