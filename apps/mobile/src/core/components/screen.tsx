@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '../navigation/back-button';
 import { MenuButton } from '../navigation/menu-button';
@@ -22,6 +22,9 @@ interface Props {
   children: ReactNode;
 }
 
+// Below this width, a full-size title wraps beside the language toggle.
+const FULL_TITLE_MIN_WIDTH = 375;
+
 /** A header, and the room below it. */
 export function Screen({
   title,
@@ -33,6 +36,8 @@ export function Screen({
   const styles = useStyles();
   const isCramped = useIsCramped();
   const { top, left, right } = useSafeAreaInsets();
+  const titleSize =
+    useWindowDimensions().width < FULL_TITLE_MIN_WIDTH ? 'body' : 'title';
   return (
     <View
       role="main"
@@ -46,7 +51,7 @@ export function Screen({
         <Row wrap={isCramped} style={styles.header}>
           <Row gap="none" grow={!isCramped} style={styles.title}>
             {parent ? <BackButton parent={parent} /> : <MenuButton />}
-            <Text bold role="heading" size={isCramped ? 'detail' : 'title'}>
+            <Text bold role="heading" size={isCramped ? 'detail' : titleSize}>
               {title}
             </Text>
           </Row>

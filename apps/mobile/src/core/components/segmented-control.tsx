@@ -74,8 +74,12 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.card,
   },
-  // In Yoga, unlike CSS, `flexGrow` also expands a content-sized parent.
-  stretched: { flexGrow: 1 },
+  stretched: {
+    // In Yoga, unlike CSS, this also expands a content-sized parent.
+    flexGrow: 1,
+    // Seven segments fit a 320 pt screen.
+    minWidth: 40,
+  },
   segment: {
     minWidth: TOUCH_SIZE,
     minHeight: TOUCH_SIZE,

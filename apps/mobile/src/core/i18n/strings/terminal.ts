@@ -38,7 +38,7 @@ export const terminal = {
   },
   late: {
     en: 'Late {{duration}}',
-    hi: '{{duration}} की देरी से',
+    hi: '{{duration}} लेट',
     te: '{{duration}} ఆలస్యం',
   },
   lastExpected: {

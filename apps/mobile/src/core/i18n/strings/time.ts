@@ -40,7 +40,7 @@ export const status = {
   },
   late: {
     en: '{{duration}} late',
-    hi: '{{duration}} की देरी से',
+    hi: '{{duration}} लेट',
     te: '{{duration}} ఆలస్యం',
   },
   scheduled: { en: 'Scheduled', hi: 'निर्धारित', te: 'షెడ్యూల్' },

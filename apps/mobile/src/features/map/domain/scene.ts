@@ -13,6 +13,8 @@ export interface Layout {
   scale: number;
   lines: readonly Line[];
   lineWidth: number;
+  /** Below 1 when zoomed out, so that trains cover fewer labels. */
+  trainScale: number;
   stations: readonly StationMark[];
 }
 
@@ -39,13 +41,15 @@ type Mark = StationMark | TrainMark;
 
 export const TRAIN_RADIUS = 12;
 
+const FULL_SIZE_TRAINS_MIN_SCALE = 25;
 const THUMB_RADIUS = 24;
 
 export function layOut(scale: number): Layout {
   const laneWidth = Math.min(6, 0.66 * Math.sqrt(scale));
   const lines = linesApart(laneWidth / scale);
   const stations = stationMarks(lines, laneWidth);
-  return { scale, lines, lineWidth: laneWidth * 0.9, stations };
+  const trainScale = scale < FULL_SIZE_TRAINS_MIN_SCALE ? 0.75 : 1;
+  return { scale, lines, lineWidth: laneWidth * 0.9, trainScale, stations };
 }
 
 /** Where the chosen train is or, if it is not on the map, the chosen station. */

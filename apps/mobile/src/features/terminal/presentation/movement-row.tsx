@@ -92,7 +92,6 @@ export const MovementRow = memo(function MovementRow({
             text={status.text}
             color={isOutdated ? 'muted' : status.color}
           />
-          {warning && <StatusText text={warning} color="muted" />}
         </>
       }
     >
@@ -109,6 +108,11 @@ export const MovementRow = memo(function MovementRow({
           color={isChanged ? 'late' : 'muted'}
         >
           {note}
+        </Text>
+      )}
+      {warning && (
+        <Text size="detail" color="muted">
+          {warning}
         </Text>
       )}
     </ListRow>

@@ -7,7 +7,7 @@ import {
   type SavedRoute,
 } from '@/features/saved-routes';
 import { TrainsBanner, useTrains } from '@/features/trains';
-import { RouteCard } from './route-card';
+import { SavedRouteCard } from './saved-route-card';
 
 interface Props {
   routes: SavedRoute[];
@@ -18,13 +18,13 @@ export function RouteCards({ routes }: Props): ReactNode {
   const trains = useTrains();
   return (
     <>
-      {routes.map((route, place) =>
+      {routes.map((route, index) =>
         isServed(route) ? (
-          <RouteCard
+          <SavedRouteCard
             key={route.id}
             route={route}
             trains={trains}
-            isLarge={place === 0}
+            isFirst={index === 0}
           />
         ) : (
           <Card key={route.id} onPress={() => router.push('/settings')}>

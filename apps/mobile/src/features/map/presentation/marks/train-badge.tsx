@@ -13,6 +13,8 @@ interface Props {
   run: Run;
   heading: number;
   isChosen: boolean;
+  /** Scales the drawing but not its layout box. Default: 1. */
+  scale?: number;
 }
 
 const SIZE = 46;
@@ -23,6 +25,7 @@ export const TrainBadge = memo(function TrainBadge({
   run,
   heading,
   isChosen,
+  scale = 1,
 }: Props): ReactNode {
   const colors = useColors();
   const color = colors[isOutdated(run) ? 'outline' : routeColor(run.routeId)];
@@ -35,14 +38,14 @@ export const TrainBadge = memo(function TrainBadge({
         {isChosen && <Circle r={SIZE / 2} fill={tint(color)} />}
         <Path
           d={DROP}
-          transform={`rotate(${heading})`}
+          transform={`rotate(${heading}) scale(${scale})`}
           fill={color}
           stroke={colors.background}
           strokeWidth={2}
           strokeLinejoin="round"
         />
       </Svg>
-      <Icon icon={TrainFront} size={14} color="background" />
+      <Icon icon={TrainFront} size={14 * scale} color="background" />
     </View>
   );
 });

@@ -77,10 +77,11 @@ export const StationMarkers = memo(function StationMarkers({
 });
 
 export function TrainMarkers({
+  layout: { trainScale },
   trains,
   highlight,
   onPress,
-}: Pick<Scene, 'trains' | 'highlight'> & Pressable): ReactNode {
+}: Omit<Scene, 'labels'> & Pressable): ReactNode {
   return trains.map((train) => {
     const { run, heading } = train;
     const isChosen = run === highlight.run;
@@ -90,10 +91,15 @@ export function TrainMarkers({
         identifier={run.trainNo}
         at={train}
         zIndex={3}
-        look={[heading, isChosen, isOutdated(run)]}
+        look={[heading, trainScale, isChosen, isOutdated(run)]}
         onPress={() => onPress(train)}
       >
-        <TrainBadge run={run} heading={heading} isChosen={isChosen} />
+        <TrainBadge
+          run={run}
+          heading={heading}
+          scale={trainScale}
+          isChosen={isChosen}
+        />
       </DrawnMarker>
     );
   });

@@ -77,7 +77,12 @@ export function StreetMap({
         highlight={highlight}
         onPress={onPress}
       />
-      <TrainMarkers trains={trains} highlight={highlight} onPress={onPress} />
+      <TrainMarkers
+        layout={layout}
+        trains={trains}
+        highlight={highlight}
+        onPress={onPress}
+      />
     </MapView>
   );
 }

@@ -77,6 +77,7 @@ export function VectorMap({
                   <TrainBadge
                     run={run}
                     heading={heading}
+                    scale={layout.trainScale}
                     isChosen={run === highlight.run}
                   />
                 </Pin>

@@ -18,11 +18,11 @@ import { describeNextTrain } from './next-train';
 interface Props {
   route: SavedRoute;
   trains: Trains;
-  /** The rider's first route is drawn large, and says more. */
-  isLarge: boolean;
+  /** The first route shows more detail, and its countdown as a headline. */
+  isFirst: boolean;
 }
 
-export function RouteCard({ route, trains, isLarge }: Props): ReactNode {
+export function SavedRouteCard({ route, trains, isFirst }: Props): ReactNode {
   const locale = useLocale();
   const isCramped = useIsCramped();
   const { runsDuring, now } = trains;
@@ -34,8 +34,9 @@ export function RouteCard({ route, trains, isLarge }: Props): ReactNode {
     describeNextTrain(locale, outlook, trains);
 
   const stations = `${stationName(locale, route.fromId)} → ${stationName(locale, route.toId)}`;
+  const isLarge = isFirst && when !== undefined;
   const lead = isLarge ? when : line(detail, when);
-  const footnotes = isLarge ? [line(detail, place), following] : [];
+  const footnotes = isFirst ? [line(isLarge && detail, place), following] : [];
 
   return (
     <Card
