@@ -1,10 +1,5 @@
-import {
-  countWhile,
-  type Hop,
-  type Minute,
-  type Stop,
-  type Stops,
-} from './hops';
+import { countWhile } from '../binary-search';
+import { type Hop, type Minute, type Stop, type Stops } from './hops';
 import { MIN_CHANGE_MIN } from './journey';
 
 /** Later than any train, yet an integer that engines need not box. */

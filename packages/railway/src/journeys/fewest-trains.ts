@@ -1,5 +1,6 @@
+import { countWhile } from '../binary-search';
 import { arrivalAt, readyAt } from './earliest-arrivals';
-import { countWhile, type Hop, type Minute, type Stop } from './hops';
+import { type Hop, type Minute, type Stop } from './hops';
 import { MIN_CHANGE_MIN } from './journey';
 
 /** A stretch on one train, and the rest of the way. */

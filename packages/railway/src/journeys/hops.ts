@@ -91,19 +91,3 @@ function connect(hop: Hop): Hop {
   if (previous) previous.next = hop;
   return hop;
 }
-
-/** How many hops pass a test that only those at the start of a list pass. */
-export function countWhile(
-  hops: readonly Hop[],
-  test: (hop: Hop) => boolean,
-): number {
-  let low = 0;
-  let high = hops.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    const hop = hops[middle];
-    if (hop && test(hop)) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}

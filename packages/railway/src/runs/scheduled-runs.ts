@@ -2,10 +2,11 @@ import type { ScheduledTrip } from '../network';
 import {
   dateAt,
   DAY,
+  includesWeekday,
   MINUTE,
   parseServiceTime,
-  runsOn,
   startOfDate,
+  weekdayOf,
   type Instant,
   type ServiceDate,
   type TimeWindow,
@@ -62,8 +63,9 @@ export function scheduledRunsOn(
   trips: readonly ScheduledTrip[],
   date: ServiceDate,
 ): Run[] {
+  const weekday = weekdayOf(date);
   return trips
-    .filter((trip) => runsOn(trip.daysMask, date))
+    .filter((trip) => includesWeekday(trip.daysMask, weekday))
     .map((trip) => scheduledRun(trip, date));
 }
 

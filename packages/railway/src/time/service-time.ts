@@ -8,8 +8,10 @@ export const MINUTES_PER_DAY = 1440;
 
 /** Reads `HH:MM`, whose hours may pass 23. */
 export function parseServiceTime(text: string): ServiceMinutes {
-  const [hours, minutes] = text.split(':');
-  return Number(hours) * 60 + Number(minutes);
+  const colonIndex = text.indexOf(':');
+  const hours = Number(text.slice(0, colonIndex));
+  const minutes = Number(text.slice(colonIndex + 1));
+  return hours * 60 + minutes;
 }
 
 /** Writes `HH:MM`, so that 00:21 on the following day is `24:21`. */

@@ -66,6 +66,8 @@ export function BoardList({
       {...listProps}
       style={!controls && rows.length > 0 && styles.topBorder}
       data={rows.slice(earlierCount)}
+      initialNumToRender={8}
+      windowSize={5}
       keyExtractor={movementKey}
       renderItem={({ item }) => <MovementRow movement={item} age={age} />}
       ListEmptyComponent={whenEmpty}
