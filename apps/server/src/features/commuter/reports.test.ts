@@ -78,6 +78,14 @@ describe('a batch with a bad row', async () => {
       { at: '2027-01-13T17:56:00' },
       'at must be a time with its zone, such as 2027-01-13T18:16:00+05:30',
     ],
+    [
+      aReport('47167 arrived LPI 17:56'),
+      `Train 47167 would be 214 min early: it is due at LPI at ${iso('21:30')}. If its number and the time are right, give the run's date.`,
+    ],
+    [
+      aReport('47130 departed LPI 17:56'),
+      `Train 47130 would be 491 min late: it is due at LPI at ${iso('09:45')}. If its number and the time are right, give the run's date.`,
+    ],
     [{ event: 'left' }, 'event must be "arrived" or "departed"'],
     [{ trainNo: undefined }, 'trainNo is missing'],
     [{ platform: '2' }, 'platform is not a known field'],
@@ -87,6 +95,16 @@ describe('a batch with a bad row', async () => {
     ).toEqual({ status: 400, body: { message: `Row 2: ${cause}` } });
     expect(await storedReports(server)).toEqual([]);
   });
+});
+
+test('an implausible delay is accepted with an explicit serviceDate', async () => {
+  const server = await aServer();
+  await server.operator('POST', '/reports', [
+    { ...aReport('47130 departed LPI 17:59'), serviceDate: '2027-01-13' },
+  ]);
+  expect(await server.rows('/live/commuter')).toMatchObject([
+    { trainNo: '47130', delayMin: 494 },
+  ]);
 });
 
 test("a reporter's clock may be two minutes fast", async () => {

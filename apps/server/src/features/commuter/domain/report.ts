@@ -4,6 +4,7 @@ import {
   dateAt,
   DAY,
   formatIso,
+  HOUR,
   MINUTE,
   type Instant,
   type ServiceDate,
@@ -35,6 +36,9 @@ export interface PlacedReport extends Report {
 // A reporter's clock may run a little fast.
 const MOST_AHEAD = 2 * MINUTE;
 
+const MIN_PLAUSIBLE_DELAY = -HOUR;
+const MAX_PLAUSIBLE_DELAY = 6 * HOUR;
+
 function placeOn(run: Run, report: Report): PlacedReport[] {
   return run.calls.flatMap((call, callIndex) => {
     if (call.stationId !== report.stationId) return [];
@@ -46,10 +50,24 @@ function placeOn(run: Run, report: Report): PlacedReport[] {
   });
 }
 
+/** @throws Refusal if the delay suggests a mistyped `trainNo` or `at`. */
+function checkDelay(report: PlacedReport): void {
+  const { trainNo, stationId, at, scheduledAt } = report;
+  const delay = at - scheduledAt;
+  if (delay >= MIN_PLAUSIBLE_DELAY && delay <= MAX_PLAUSIBLE_DELAY) return;
+
+  const minutes = Math.round(Math.abs(delay) / MINUTE);
+  const direction = delay < 0 ? 'early' : 'late';
+  throw new Refusal(
+    `Train ${trainNo} would be ${minutes} min ${direction}: it is due at ${stationId} at ${formatIso(scheduledAt)}. If its number and the time are right, give the run's date.`,
+  );
+}
+
 /**
  * Finds the call that a report speaks of.
  *
- * @throws Refusal if there is none, or the report is from the future.
+ * @throws Refusal if there is none, the report is from the future, or it has
+ * no `serviceDate` and an implausible delay.
  */
 export function placeReport(
   report: Report,
@@ -82,8 +100,10 @@ export function placeReport(
   if (runs.length > 0 && !nearest) {
     throw new Refusal(`Train ${trainNo} does not stop at ${stationId}`);
   }
-  if (nearest && gapOf(nearest) <= (serviceDate ? DAY : DAY / 2))
+  if (nearest && gapOf(nearest) <= (serviceDate ? DAY : DAY / 2)) {
+    if (!serviceDate) checkDelay(nearest);
     return nearest;
+  }
 
   throw new Refusal(
     nearest && serviceDate
