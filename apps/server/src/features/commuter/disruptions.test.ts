@@ -105,6 +105,26 @@ test('a train that starts further on is not shown as live', async () => {
   expect(isStruckOut(run, 'BMT', 'SC')).toBe(false);
 });
 
+test('a late start outlasts an expired report from the origin', async () => {
+  const server = await aServer();
+  await report(server, '47188 arrived LPI 17:45');
+  await server.setTime('18:20');
+  await ops(server, 'late 47188 60');
+
+  const run = await asRidersSee(server, '47188');
+  expect(run.status).toMatchObject({ kind: 'late-start', delayMin: 60 });
+  expect(originOf(run).departure).toBe(india('18:55'));
+});
+
+test('a late start that a later report has disproved does not return', async () => {
+  const server = await aServer();
+  await ops(server, 'late 47188 10');
+  await report(server, '47188 arrived LPI 18:20');
+  await server.setTime('18:55');
+
+  expect((await asRidersSee(server, '47188')).status.kind).toBe('silent');
+});
+
 test('a late start holds until the train really leaves', async () => {
   const server = await aServer();
   await ops(server, 'late 47190 25');

@@ -1,6 +1,7 @@
 import type { StationId } from '@jodi/railway/network';
 import {
   destinationOf,
+  freshnessAt,
   originOf,
   type Call,
   type RunId,
@@ -64,6 +65,27 @@ function notStarted(plan: Plan, predict?: Predictor): LiveRun {
   return { ...run, ...callsFrom(forecast(from, predict), callIndex) };
 }
 
+/**
+ * Whether an announced late start replaces `position`. The app shows timetable
+ * times for an expired position, which would hide the announcement.
+ */
+function isSupersededByLateStart(
+  position: Position,
+  plan: Plan,
+  now: Instant,
+): boolean {
+  const origin = originOf(plan);
+  const announcedDeparture =
+    origin.scheduledDeparture + plan.lateStartMin * MINUTE;
+  return (
+    plan.lateStartMin > 0 &&
+    position.stationId === origin.stationId &&
+    position.event === 'arrived' &&
+    position.heardAt <= announcedDeparture &&
+    freshnessAt(now, position.heardAt) === 'expired'
+  );
+}
+
 export function liveRun(
   plan: Plan,
   position: Position | undefined,
@@ -85,6 +107,10 @@ export function liveRun(
   const callIndex = callIndexOf(plan, position?.stationId) ?? -1;
   const call = plan.calls[callIndex];
   if (!position || !call || callIndex < plan.calls.indexOf(origin)) {
+    return notStarted(plan, predict);
+  }
+
+  if (isSupersededByLateStart(position, plan, now)) {
     return notStarted(plan, predict);
   }
 
