@@ -30,9 +30,14 @@ const DAY_AND_TIME =
 /**
  * Reads `today`, `tomorrow`, `yesterday`, the coming `fri`, or `2027-01-13`.
  *
+ * @param firstDate A weekday is the first one on or after this date.
  * @throws if it is none of these.
  */
-export function readDate(text: string, now: Instant): ServiceDate {
+export function readDate(
+  text: string,
+  now: Instant,
+  firstDate: ServiceDate = dateAt(now),
+): ServiceDate {
   const word = text.trim().toLowerCase();
   if (isServiceDate(word)) return word;
 
@@ -44,7 +49,7 @@ export function readDate(text: string, now: Instant): ServiceDate {
     (name) => word.length >= 3 && name.startsWith(word),
   );
   if (weekday >= 0) {
-    return shiftDate(today, (weekday - weekdayOf(today) + 7) % 7);
+    return shiftDate(firstDate, (weekday - weekdayOf(firstDate) + 7) % 7);
   }
 
   throw new Error(

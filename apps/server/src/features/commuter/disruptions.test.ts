@@ -48,6 +48,17 @@ test('a range skips the days on which a train does not run', async () => {
   );
 });
 
+test('a weekday in --until is the first on or after --date', async () => {
+  const server = await aServer();
+  await ops(server, 'cancel 47188 --date tuesday --until thursday');
+
+  expect((await server.operator('GET', '/disruptions')).body).toMatchObject([
+    { serviceDate: '2027-01-19' },
+    { serviceDate: '2027-01-20' },
+    { serviceDate: '2027-01-21' },
+  ]);
+});
+
 test('riders learn of a cancellation seven days ahead', async () => {
   const server = await aServer();
   await ops(server, 'cancel 47188 --date 2027-01-20 --until 2027-02-28');
@@ -196,7 +207,10 @@ describe('a mistaken command', async () => {
     ['cancel 47213', 'Train 47213 has already run on 2027-01-13'],
     ['cancel 47188 --date 2026-01-14', '2026-01-14 is in the past'],
     ['cancel 47188 --until 2028-01-14', '2028-01-14 is over 90 days ahead'],
-    ['cancel 47188 --date fri --until thu', '2027-01-14 is before 2027-01-15'],
+    [
+      'cancel 47188 --date fri --until tomorrow',
+      '2027-01-14 is before 2027-01-15',
+    ],
     ['cancel 47188 --date 01/02/2027', '"01/02/2027" is not a date'],
     ['end 47188 hyb', 'Train 47188 does not stop at HYB'],
     ['end 47188 fm', 'Train 47188 ends at FM by the timetable'],

@@ -42,9 +42,10 @@ export function readRanges(
   { date, until }: RangeOptions,
   now: Instant,
 ): RunRange[] {
+  const serviceDate = date === undefined ? undefined : readDate(date, now);
   return splitList(trains).map((trainNo) => ({
     trainNo,
-    serviceDate: date && readDate(date, now),
-    until: until && readDate(until, now),
+    serviceDate,
+    until: until && readDate(until, now, serviceDate),
   }));
 }
