@@ -58,12 +58,17 @@ export function readDate(
 }
 
 /**
- * Reads `now`, `18:05`, `tomorrow 6:10` or an ISO time. A time without a day
- * is the nearest one, so `23:58` typed just after midnight is last night's.
+ * Reads `now`, `18:05`, `tomorrow 6:10` or an ISO time.
  *
+ * @param earliest A time without a day is the first at or after this. By default
+ * that is the nearest, so `23:58` typed just after midnight is last night's.
  * @throws if it is none of these.
  */
-export function readTime(text: string, now: Instant): Instant {
+export function readTime(
+  text: string,
+  now: Instant,
+  earliest: Instant = now - DAY / 2,
+): Instant {
   const words = text.trim().toLowerCase();
   if (words === 'now') return now;
   if (v.is(isoInstantSchema, text)) return Date.parse(text);
@@ -82,5 +87,5 @@ export function readTime(text: string, now: Instant): Instant {
       Number(hours) * 60 + Number(minutes),
     ) +
     Number(seconds) * SECOND;
-  return day ? instant : instant + Math.round((now - instant) / DAY) * DAY;
+  return day ? instant : instant + Math.ceil((earliest - instant) / DAY) * DAY;
 }

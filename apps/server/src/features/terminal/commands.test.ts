@@ -24,7 +24,7 @@ test('staff see a train through, and are shown what riders see', async () => {
   expect(await ops('board sc')).toContain('18:52 (+27 min)');
 });
 
-test('a time is the one nearest to now, unless its day is given', async () => {
+test('an expected time is the coming one, unless its day is given', async () => {
   await ops('expected hyb 12025 --arrival', 'tomorrow 14:40');
   await ops('expected sc 12738 --departure 00:10');
 
@@ -32,6 +32,39 @@ test('a time is the one nearest to now, unless its day is given', async () => {
     { expected: iso('2027-01-14 14:40') },
   ]);
   expect((await rowsOf('SC 12738'))[1]?.expected).toBe(iso('2027-01-14 00:10'));
+});
+
+test('an expected time may be over 12 hours ahead', async () => {
+  await server.setTime('11:00');
+  await ops('expected hyb 12760 --departure 23:45');
+
+  expect(await rowsOf('HYB 12760')).toMatchObject([{ expected: iso('23:45') }]);
+});
+
+test("a delay to yesterday's train is not read as last night's time", async () => {
+  await server.setTime('08:00');
+  await ops('expected hyb 12760 --date yesterday --departure 21:00');
+
+  expect(await rowsOf('HYB 12760')).toContainEqual(
+    expect.objectContaining({ expected: iso('21:00') }),
+  );
+});
+
+test('an expected time is on a future --date', async () => {
+  expect(
+    await ops('expected hyb 12760 --date friday --departure 19:30'),
+  ).toContain('2027-01-15 18:00  19:30 (+90 min)');
+});
+
+test("a special's halt may cross midnight", async () => {
+  await ops(
+    'add sc 07002 --arrival 23:55 --departure 00:05 --name Special --from Bidar --to Kakinada',
+  );
+
+  expect(await rowsOf('SC 07002')).toMatchObject([
+    { scheduled: iso('23:55') },
+    { scheduled: iso('2027-01-14 00:05') },
+  ]);
 });
 
 test.each([
@@ -76,6 +109,10 @@ test("a special's names are filed by script, and its times by its date", async (
 test.each([
   ['expected sc 12760', 'Give --arrival, --departure or both'],
   ['expected sc 12760 --arrival soon', '"soon" is not a time'],
+  [
+    'add sc 1 --arrival 21:30 --departure 21:20 --name A --from B --to C',
+    'The departure must be within a day after the arrival',
+  ],
   ['board bmt', 'code must be SC, HYB or KCG'],
   ['add sc 1 --name Holiday Special', 'in quotes: "Holiday Special"'],
 ])('"%s" fails with: %s', async (line, message) => {

@@ -1,4 +1,4 @@
-import { formatIso } from '@jodi/railway/time';
+import { dateAt, DAY, formatIso, startOfDate } from '@jodi/railway/time';
 import type { Command } from 'commander';
 import { readTime, type Ops } from '../../../core';
 import { formatBoard } from './board-table';
@@ -39,20 +39,22 @@ export function addSpecialCommands(parent: Command, ops: Ops): void {
   add.action(async () => {
     const { name, from, to, arrival, departure } = add.opts<SpecialOptions>();
     const now = await ops.now();
-    const { date = 'today', ...train } = typedVisit(add, now);
-    // A timetable's time is on its date, where a report's is the nearest.
-    const scheduled = (time: string): string =>
-      formatIso(
-        readTime(/^[\d:.]+$/.test(time) ? `${date} ${time}` : time, now),
-      );
+    const { date = dateAt(now), ...train } = typedVisit(add, now);
+    const midnight = startOfDate(date);
+    const arrivesAt = arrival ? readTime(arrival, now, midnight) : undefined;
+    // Nearest to the arrival: a halt may cross midnight, but swapped times fail.
+    const earliestDeparture = arrivesAt ? arrivesAt - DAY / 2 : midnight;
+    const departsAt = departure
+      ? readTime(departure, now, earliestDeparture)
+      : undefined;
 
     const rows = await ops.call('POST', '/terminal/specials', {
       ...train,
       trainName: name,
       origin: from,
       destination: to,
-      arrival: arrival && scheduled(arrival),
-      departure: departure && scheduled(departure),
+      arrival: arrivesAt && formatIso(arrivesAt),
+      departure: departsAt && formatIso(departsAt),
     });
     ops.print(formatBoard(rows, now));
   });

@@ -1,5 +1,11 @@
+import { AWAITED_FOR } from '@jodi/railway/board';
 import { terminalCalls } from '@jodi/railway/bundled/terminal-calls';
-import { formatIso } from '@jodi/railway/time';
+import {
+  formatIso,
+  startOfDate,
+  type Instant,
+  type ServiceDate,
+} from '@jodi/railway/time';
 import { Argument, type Command } from 'commander';
 import { readTime, type Ops } from '../../../core';
 import { formatBoard } from './board-table';
@@ -21,6 +27,19 @@ function otherTerminals(terminal: string, trainNo: string): string[] {
     .filter((code) => code !== terminal.toUpperCase());
 }
 
+/**
+ * Reads a forecast. A time without a day is in the 24 hours from `AWAITED_FOR`
+ * ago, or from the start of `date` if that is later.
+ */
+function readExpectedTime(
+  text: string,
+  now: Instant,
+  date?: ServiceDate,
+): Instant {
+  const earliest = Math.max(now - AWAITED_FOR, date ? startOfDate(date) : 0);
+  return readTime(text, now, earliest);
+}
+
 export function addUpdateCommands(parent: Command, ops: Ops): void {
   /** Sends some changes and typed times, and prints what riders now see. */
   async function send(
@@ -29,12 +48,15 @@ export function addUpdateCommands(parent: Command, ops: Ops): void {
     times: Record<string, string | undefined> = {},
   ): Promise<void> {
     const now = await ops.now();
-    const update: Record<string, unknown> = {
-      ...typedVisit(command, now),
-      ...changes,
-    };
+    const visit = typedVisit(command, now);
+    const update: Record<string, unknown> = { ...visit, ...changes };
     for (const [field, time] of Object.entries(times)) {
-      if (time !== undefined) update[field] = formatIso(readTime(time, now));
+      if (time === undefined) continue;
+      update[field] = formatIso(
+        field.startsWith('expected')
+          ? readExpectedTime(time, now, visit.date)
+          : readTime(time, now),
+      );
     }
     const rows = await ops.call('POST', '/terminal/updates', [update]);
     ops.print(formatBoard(rows, now));
