@@ -82,6 +82,20 @@ test.each([
   expect(await rowsOf('KCG 12862')).toEqual(before);
 });
 
+test('an undo without --date fails if it would change nothing', async () => {
+  await ops('cancel kcg 12785 --date friday');
+
+  await expect(ops('undo kcg 12785 cancel')).rejects.toThrow(
+    'Train 12785 has nothing of that kind to undo on 2027-01-13',
+  );
+});
+
+test('an undo with --date is idempotent', async () => {
+  expect(await ops('undo kcg 12785 cancel --date today')).toContain(
+    'Scheduled',
+  );
+});
+
 test('cancelling says where else the train is still listed', async () => {
   expect(await ops('cancel hyb 12760')).toContain(
     'It also calls at SC, which is cancelled separately.',

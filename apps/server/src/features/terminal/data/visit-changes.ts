@@ -3,7 +3,11 @@ import { eachRow, Refusal, type ChangeContext } from '../../../core';
 import { boardDates } from '../domain/board-dates';
 import { findVisit, type VisitName } from '../domain/find-visit';
 import { checkRoomFor, specialVisit, type Special } from '../domain/special';
-import { updateVisit, type VisitUpdate } from '../domain/update';
+import {
+  checkUndoHasEffect,
+  updateVisit,
+  type VisitUpdate,
+} from '../domain/update';
 import { visitKey, type Visit } from '../domain/visit';
 import { movementsView } from './boards';
 import { deleteVisit, loadVisits, lockVisits, saveVisits } from './visit-store';
@@ -38,6 +42,7 @@ export async function recordUpdates(
   eachRow(updates, ({ terminalCode, trainNo, date, ...changes }) => {
     const name = { terminalCode, trainNo, date };
     const found = findVisit(name, visits.values(), now);
+    if (!date) checkUndoHasEffect(found, changes);
     const visit = updateVisit(found, changes, now);
     visits.set(visitKey(visit), visit);
     touched.set(visitKey(visit), visit);

@@ -86,6 +86,22 @@ function checkConflicts(
   }
 }
 
+/** @throws Refusal if `changes` only clears fields that are not set. */
+export function checkUndoHasEffect(
+  { trainNo, date, report }: Visit,
+  changes: VisitChanges,
+): void {
+  const fields = Object.keys(changes) as (keyof VisitChanges)[];
+  if (fields.length === 0) return;
+  if (fields.some((field) => Boolean(changes[field]) || Boolean(report[field])))
+    return;
+
+  throw new Refusal(
+    `Train ${trainNo} has nothing of that kind to undo on ${date}. If you mean another day's, give its date.`,
+    404,
+  );
+}
+
 /**
  * A visit with what staff now say of it.
  *
