@@ -79,6 +79,18 @@ test.each([
   );
 });
 
+test.each([
+  ['in another language', '# సామాను\n\nఅడగండి.'],
+  ['saved as ANSI', '# ?????\n\n35 ???? ?? ??????.'],
+])('a translation %s is refused', async (_fault, content) => {
+  const english = await saved(PAGE);
+  const hindi = await saved(content, 'hi.md');
+
+  await expect(
+    article('publish', 'bad', english, '--hi', hindi),
+  ).rejects.toThrow('hi.md has no Hindi text');
+});
+
 test('a missing file is named', async () => {
   await expect(article('publish', 'bad', 'nowhere.md')).rejects.toThrow(
     'nowhere.md is not a file',

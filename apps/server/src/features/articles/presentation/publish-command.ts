@@ -18,7 +18,7 @@ async function publish(
   file: string,
   options: PublishOptions,
 ): Promise<void> {
-  const english = await readPage(file);
+  const english = await readPage(file, 'en');
   const title: Localized = { en: english.title };
   const bodyMd: Localized = { en: english.body };
   const old = await fetchArticle(ops, id);
@@ -26,7 +26,7 @@ async function publish(
   for (const language of ['hi', 'te'] as const) {
     const path = options[language];
     if (path) {
-      const page = await readPage(path);
+      const page = await readPage(path, language);
       title[language] = page.title;
       bodyMd[language] = page.body;
     } else if (options.translations === 'keep') {
