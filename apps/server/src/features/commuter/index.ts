@@ -8,6 +8,7 @@ import { disruptionRoutes } from './presentation/disruption-routes';
 import { feedRoute } from './presentation/feed-route';
 import { addReportCommands } from './presentation/report-commands';
 import { reportRoutes } from './presentation/report-routes';
+import { runsRoute } from './presentation/runs-route';
 
 export { planFinder } from './data/disruption-store';
 export { liveRuns } from './data/live-runs';
@@ -18,6 +19,7 @@ export { liveRun, type LiveRun } from './domain/live-run';
 export { planRun, type FindPlan, type Plan } from './domain/plan';
 export type { Report } from './domain/report';
 export { datesIn, describeDates, type RunRange } from './domain/run-range';
+export { describeDelay } from './presentation/feed-summary';
 export {
   rangeCommand,
   readRanges,
@@ -30,7 +32,7 @@ export const commuter: Feature = {
   migrations,
   views: [positionsView, disruptionsView],
   publicRoutes: [feedRoute],
-  operatorRoutes: [...reportRoutes, ...disruptionRoutes],
+  operatorRoutes: [...reportRoutes, runsRoute, ...disruptionRoutes],
   prune,
   commands(program, ops) {
     addReportCommands(program, ops);

@@ -109,9 +109,9 @@ test('an implausible delay is accepted with an explicit serviceDate', async () =
 
 test("a reporter's clock may be two minutes fast", async () => {
   const server = await aServer();
-  expect(await server.ops('report', '47188', 'Departed', 'cdnr', '18:02')).toBe(
-    'Reported: 47188 departed from CDNR at 18:02.',
-  );
+  expect(
+    await server.ops('report', '47188', 'Departed', 'cdnr', '18:02'),
+  ).toContain('Reported: 47188 departed from CDNR at 18:02.');
 });
 
 test('a retracted report puts the train back, even if it is sent again', async () => {
@@ -121,7 +121,7 @@ test('a retracted report puts the train back, even if it is sent again', async (
   const before = await server.rows('/live/commuter');
 
   await report(server, '47188 arrived SC 18:03');
-  expect(await server.ops('retract', '47188', 'arrived', 'sc')).toBe(
+  expect(await server.ops('retract', '47188', 'arrived', 'sc')).toContain(
     'Retracted: 47188 arrived at SC at 18:03.',
   );
   expect(await server.rows('/live/commuter')).toEqual(before);
@@ -130,6 +130,33 @@ test('a retracted report puts the train back, even if it is sent again', async (
   expect(await server.rows('/live/commuter')).toMatchObject([
     { lastStationId: 'CDNR' },
   ]);
+});
+
+test('ops report prints the resulting feed row', async () => {
+  const server = await aServer();
+  expect(await server.ops('report', '47188', 'departed', 'lpi')).toBe(
+    [
+      'Reported: 47188 departed from LPI at 18:00.',
+      'Riders see the run of 2027-01-13: left LPI, 5 min late.',
+    ].join('\n'),
+  );
+});
+
+test('ops report shows that a cancelled run stays cancelled', async () => {
+  const server = await aServer();
+  await server.ops('cancel', '47188', '--until', 'tomorrow');
+  expect(await server.ops('report', '47188', 'departed', 'lpi')).toMatch(
+    /\nRiders see the run of 2027-01-13: cancelled\.$/,
+  );
+});
+
+test('ops report shows that a retracted report is not restored', async () => {
+  const server = await aServer();
+  await server.ops('report', '47188', 'departed', 'lpi');
+  await server.ops('retract', '47188', 'departed', 'lpi');
+  expect(await server.ops('report', '47188', 'departed', 'lpi')).toContain(
+    'Riders see nothing live of 47188.',
+  );
 });
 
 test('retracting a mistyped time leaves the right one', async () => {

@@ -3,6 +3,7 @@ import type { Command } from 'commander';
 import * as v from 'valibot';
 import { readDate, readTime, type Ops } from '../../../core';
 import type { Report, ReportEvent } from '../domain/report';
+import { fetchFeedSummary } from './feed-summary';
 import { reportSchema } from './report-routes';
 
 interface Options {
@@ -52,6 +53,7 @@ export function addReportCommands(program: Command, ops: Ops): void {
           { ...report, serviceDate, at: new Date(report.at) },
         ]);
         ops.print(`Reported: ${describe(report)}.`);
+        ops.print(await fetchFeedSummary(ops, trainNo, now));
       },
     );
 
@@ -65,10 +67,12 @@ export function addReportCommands(program: Command, ops: Ops): void {
         stationId: string,
         { date }: Options,
       ) => {
-        const serviceDate = date && readDate(date, await ops.now());
+        const now = await ops.now();
+        const serviceDate = date && readDate(date, now);
         const call = { trainNo, event, stationId, serviceDate };
         const answer = await ops.call('POST', '/reports/retract', call);
         ops.print(`Retracted: ${describe(v.parse(reportSchema, answer))}.`);
+        ops.print(await fetchFeedSummary(ops, trainNo, now));
       },
     );
 }

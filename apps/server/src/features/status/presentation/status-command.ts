@@ -2,15 +2,11 @@ import { formatClock, minutesBetween, type Instant } from '@jodi/railway/time';
 import type { Command } from 'commander';
 import * as v from 'valibot';
 import { formatTable, type Ops } from '../../../core';
+import { describeDelay } from '../../commuter';
 import type { TrainStatus } from '../domain/train-status';
 import { statusSchema } from './status-route';
 
 const PLACES = { standing: 'at', departed: 'left', unreported: 'due from' };
-
-function delayOf({ delayMin = 0 }: TrainStatus): string {
-  if (delayMin === 0) return 'on time';
-  return `${Math.abs(delayMin)} min ${delayMin > 0 ? 'late' : 'early'}`;
-}
 
 function section(title: string, headings: string[], rows: string[][]): string {
   return rows.length > 0
@@ -28,7 +24,11 @@ function describe(status: v.InferOutput<typeof statusSchema>): string {
 
   const running = status.trains
     .filter(({ isSilent }) => !isSilent)
-    .map((train) => [...cellsOf(train), formatClock(train.at), delayOf(train)]);
+    .map((train) => [
+      ...cellsOf(train),
+      formatClock(train.at),
+      describeDelay(train.delayMin ?? 0),
+    ]);
   const silent = status.trains
     .filter(({ isSilent }) => isSilent)
     .map((train) => [...cellsOf(train), ago(train.at)]);
