@@ -169,3 +169,17 @@ test('a rake at the platform does not undo an announced late start', async () =>
     { state: 'standing', lastStationId: 'LPI', delayMin: 25 },
   ]);
 });
+
+test('an outlier behind the terminus does not retime the last calls', async () => {
+  const rake = await aRake('47188');
+  const options = { everySeconds: 30, noiseMetres: 0 };
+  const fixes = drive('FM-LPI', 'HPG 19:20-19:22, FM 19:25-19:37', options);
+  const [outlier] = drive('FM-LPI', 'FM+0.3 19:37, HPG 19:40', options);
+  await rake.send('19:37', [...fixes, outlier]);
+
+  await rake.expectReports(
+    '47188 arrived HPG',
+    '47188 departed HPG 19:22',
+    '47188 arrived FM 19:25',
+  );
+});

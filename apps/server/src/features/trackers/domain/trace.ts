@@ -31,10 +31,16 @@ function unbroken(start: Mark, others: readonly Mark[], way: Way): Mark[] {
   return others.slice(0, end < 0 ? undefined : end);
 }
 
-/** A rake that has turned round begins with the last of its way in. */
-function withoutRunIn(marks: readonly Mark[]): Mark[] {
+/**
+ * Drops the inbound marks from before a turn-round. Marks already matched to
+ * `runKey` stay, so an outlier behind a stationary train is not a turn-round.
+ */
+function dropInboundMarks(marks: readonly Mark[], runKey: string): Mark[] {
   const turnKm = Math.min(...marks.map(({ km }) => km));
-  return marks.slice(marks.findIndex(({ km }) => km <= turnKm + STRAY_KM));
+  const startIndex = marks.findIndex(
+    ({ km, run }) => km <= turnKm + STRAY_KM || run === runKey,
+  );
+  return marks.slice(startIndex);
 }
 
 /**
@@ -61,7 +67,7 @@ export function traceAlong(
     ({ run, km }) => run === key && km > mark.km + SCATTER_KM,
   );
   return {
-    marks: withoutRunIn(marks),
+    marks: dropInboundMarks(marks, key),
     isContinued: !hasTurnedBack && marks.some(({ run }) => run === key),
   };
 }
