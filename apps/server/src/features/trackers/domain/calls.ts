@@ -8,7 +8,11 @@ import type { Mark } from './marks';
 /** A call that a tracker's marks show to have been made. */
 export interface MadeCall extends Halt {
   call: Call;
+  /** No mark lies at or before the station, so the time assumes `USUAL_SPEED`. */
+  isExtrapolated?: boolean;
 }
+
+export type TrackerReport = Report & Pick<MadeCall, 'isExtrapolated'>;
 
 const USUAL_SPEED = 45 / HOUR;
 
@@ -29,24 +33,35 @@ export function callsAlong(
     halt ? { call, ...halt } : [],
   );
 
+  // A station just ahead counts only if the train has halted at it.
   const behind =
-    first && stops.findLast(({ km }) => km <= first.km + STATION_REACH_KM);
+    first &&
+    stops.findLast(
+      ({ km, halt }) => km <= first.km + (halt ? STATION_REACH_KM : 0),
+    );
   if (!behind || behind.halt) return seen;
   const departed = first.at - (first.km - behind.km) / USUAL_SPEED;
-  return [{ call: behind.call, departed }, ...seen];
+  return [{ call: behind.call, departed, isExtrapolated: true }, ...seen];
 }
 
 /** The calls as the reports that station staff would have sent. */
 export function reportsOf(
   { plan: { trainNo, serviceDate } }: Leg,
   calls: readonly MadeCall[],
-): Report[] {
-  return calls.flatMap(({ call: { stationId }, ...halt }) =>
+): TrackerReport[] {
+  return calls.flatMap(({ call: { stationId }, isExtrapolated, ...halt }) =>
     (['arrived', 'departed'] as const).flatMap((event) => {
       const at = halt[event];
       return at === undefined
         ? []
-        : { trainNo, serviceDate, stationId, event, at: at - (at % SECOND) };
+        : {
+            trainNo,
+            serviceDate,
+            stationId,
+            event,
+            at: at - (at % SECOND),
+            isExtrapolated,
+          };
     }),
   );
 }

@@ -3,7 +3,7 @@ import { HOUR, MINUTE, type Instant } from '@jodi/railway/time';
 import { callsAlong, type MadeCall } from './calls';
 import type { Leg } from './duty';
 import type { Fix } from './fix';
-import { STRAY_KM } from './marks';
+import { STRAY_KM, type Mark } from './marks';
 import { traceAlong } from './trace';
 
 /** One of a rake's trains that a fix could have been made on. */
@@ -25,6 +25,19 @@ const SETTLING = 2 * MINUTE;
 /** Further than noise, or a jump between two fixes, can seem to move a rake. */
 const PROOF_OF_DIRECTION_KM = 0.6;
 
+/** Drops the marks from before the previous train's arrival, which belong to it. */
+function dropPreviousRunMarks(
+  marks: Mark[],
+  leg: Leg,
+  moment: Instant,
+): Mark[] {
+  const lastOfPreviousRun = marks.findLast(
+    ({ at, run }) => at < moment && run && run !== leg.key,
+  );
+  const startAt = (lastOfPreviousRun?.at ?? -Infinity) - SETTLING;
+  return marks.filter(({ at }) => at >= startAt);
+}
+
 /**
  * Reads fixes as if their rake were working a given train. That is possible if
  * at the given moment it waits at the train's origin or follows its track.
@@ -41,7 +54,7 @@ export function candidateFor(
   const trace = traceAlong(leg, fixes, moment);
   if (!trace) return undefined;
   const { marks, isContinued } = trace;
-  const calls = callsAlong(leg, marks);
+  const calls = callsAlong(leg, dropPreviousRunMarks(marks, leg, moment));
 
   const end = calls.find(({ call }) => call === destinationOf(leg.plan));
   if (moment > (end?.arrived ?? Infinity) + SETTLING) return undefined;

@@ -1,7 +1,6 @@
 import { MINUTE, type Instant } from '@jodi/railway/time';
 import { projectOnto } from '@jodi/railway/track';
-import type { Report } from '../../commuter';
-import { reportsOf } from './calls';
+import { reportsOf, type TrackerReport } from './calls';
 import { candidateFor, type Candidate } from './candidate';
 import type { Leg } from './duty';
 import type { Fix } from './fix';
@@ -9,7 +8,7 @@ import { STATION_REACH_KM } from './halt';
 
 /** The train that a fix was made on, and what it did around that time. */
 export interface Match extends Pick<Candidate, 'leg' | 'isUnderWay'> {
-  reports: Report[];
+  reports: TrackerReport[];
 }
 
 /** A rake that stands any longer past its time may not be going at all. */

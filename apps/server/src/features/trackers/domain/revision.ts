@@ -1,5 +1,6 @@
 import { MINUTE, type Instant } from '@jodi/railway/time';
 import type { Report } from '../../commuter';
+import type { TrackerReport } from './calls';
 
 type Event = Pick<Report, 'stationId' | 'event' | 'at'>;
 
@@ -23,12 +24,16 @@ const isSameEvent = (a: Event, b: Event): boolean =>
  */
 export function revise(
   made: readonly MadeReport[],
-  found: readonly Report[],
+  found: readonly TrackerReport[],
   fixAt: Instant,
 ): { outdated: MadeReport[]; fresh: Report[] } {
   const outdated = made.filter((old) => {
     if (old.isRetracted) return false;
-    const at = found.find((report) => isSameEvent(report, old))?.at;
+    const revised = found.find((report) => isSameEvent(report, old));
+    // Extrapolation ignores any wait at a signal, so it never replaces a report.
+    if (revised?.isExtrapolated) return false;
+
+    const at = revised?.at;
     return at !== old.at && isNear(at ?? old.at, fixAt);
   });
   const standing = made.filter((old) => !outdated.includes(old));
