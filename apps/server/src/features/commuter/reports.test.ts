@@ -79,11 +79,11 @@ describe('a batch with a bad row', async () => {
       'at must be a time with its zone, such as 2027-01-13T18:16:00+05:30',
     ],
     [
-      aReport('47167 arrived LPI 17:56'),
+      { ...aReport('47167 arrived LPI 17:56'), checkDelay: true },
       `Train 47167 would be 214 min early: it is due at LPI at ${iso('21:30')}. If its number and the time are right, give the run's date.`,
     ],
     [
-      aReport('47130 departed LPI 17:56'),
+      { ...aReport('47130 departed LPI 17:56'), checkDelay: true },
       `Train 47130 would be 491 min late: it is due at LPI at ${iso('09:45')}. If its number and the time are right, give the run's date.`,
     ],
     [{ event: 'left' }, 'event must be "arrived" or "departed"'],
@@ -97,15 +97,26 @@ describe('a batch with a bad row', async () => {
   });
 });
 
-test('an implausible delay is accepted with an explicit serviceDate', async () => {
+test('ops report rejects an implausible delay', async () => {
   const server = await aServer();
-  await server.operator('POST', '/reports', [
-    { ...aReport('47130 departed LPI 17:59'), serviceDate: '2027-01-13' },
-  ]);
-  expect(await server.rows('/live/commuter')).toMatchObject([
-    { trainNo: '47130', delayMin: 494 },
-  ]);
+
+  await expect(
+    server.ops('report', '47130', 'departed', 'lpi'),
+  ).rejects.toThrow('min late');
 });
+
+test.each([{}, { checkDelay: true, serviceDate: '2027-01-13' }])(
+  'an implausible delay is accepted with %j',
+  async (fields) => {
+    const server = await aServer();
+    await server.operator('POST', '/reports', [
+      { ...aReport('47130 departed LPI 17:59'), ...fields },
+    ]);
+    expect(await server.rows('/live/commuter')).toMatchObject([
+      { trainNo: '47130', delayMin: 494 },
+    ]);
+  },
+);
 
 test("a reporter's clock may be two minutes fast", async () => {
   const server = await aServer();

@@ -24,6 +24,8 @@ export interface Report {
   stationId: StationId;
   event: ReportEvent;
   at: Instant;
+  /** Without a `serviceDate`, rejects a delay that suggests a typing error. */
+  checkDelay?: boolean;
 }
 
 /** A report, with the call that it speaks of. */
@@ -66,8 +68,8 @@ function checkDelay(report: PlacedReport): void {
 /**
  * Finds the call that a report speaks of.
  *
- * @throws Refusal if there is none, the report is from the future, or it has
- * no `serviceDate` and an implausible delay.
+ * @throws Refusal if there is none, the report is from the future, or it fails
+ * `checkDelay`.
  */
 export function placeReport(
   report: Report,
@@ -101,7 +103,7 @@ export function placeReport(
     throw new Refusal(`Train ${trainNo} does not stop at ${stationId}`);
   }
   if (nearest && gapOf(nearest) <= (serviceDate ? DAY : DAY / 2)) {
-    if (!serviceDate) checkDelay(nearest);
+    if (report.checkDelay && !serviceDate) checkDelay(nearest);
     return nearest;
   }
 

@@ -50,7 +50,7 @@ export function addReportCommands(program: Command, ops: Ops): void {
         const report = { trainNo, event, stationId, at: readTime(time, now) };
         const serviceDate = date && readDate(date, now);
         await ops.call('POST', '/reports', [
-          { ...report, serviceDate, at: new Date(report.at) },
+          { ...report, serviceDate, at: new Date(report.at), checkDelay: true },
         ]);
         ops.print(`Reported: ${describe(report)}.`);
         ops.print(await fetchFeedSummary(ops, trainNo, now));

@@ -18,6 +18,7 @@ export const reportSchema = v.strictObject({
   event: v.picklist(EVENTS),
   at: instantSchema,
   serviceDate: v.optional(serviceDateSchema),
+  checkDelay: v.optional(v.boolean()),
 });
 
 export const reportRoutes = [
@@ -35,7 +36,7 @@ export const reportRoutes = [
     path: '/reports/retract',
     summary: 'Take back a mistaken report',
     role: 'full',
-    body: v.omit(reportSchema, ['at']),
+    body: v.omit(reportSchema, ['at', 'checkDelay']),
     response: reportSchema,
     async handle({ body }, context) {
       const report = await retractReport(context, body);
