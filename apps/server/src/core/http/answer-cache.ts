@@ -4,7 +4,7 @@ import { prepareAnswer, type PreparedAnswer } from './prepared-answer';
 import { publicHeaders } from './public-headers';
 import type { PublicRoute } from './public-route';
 
-interface Entry extends PreparedAnswer {
+export interface CachedAnswer extends PreparedAnswer {
   /** Those that do not depend on the encoding. */
   headers: string[];
   states: unknown[];
@@ -18,8 +18,8 @@ interface Entry extends PreparedAnswer {
 export function cacheAnswers(
   route: PublicRoute,
   context: Context,
-): (query: unknown) => Entry {
-  const entries = new Map<string, Entry>();
+): (query: unknown) => CachedAnswer {
+  const entries = new Map<string, CachedAnswer>();
 
   return (query) => {
     const key = JSON.stringify(query);

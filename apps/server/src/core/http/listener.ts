@@ -6,6 +6,7 @@ import type { Log } from '../log';
 import { Refusal } from '../refusal';
 import type { Store } from '../store/store';
 import { validate } from '../validate';
+import { createHttpServer, type FastPath } from './http-server';
 
 export interface ListenerOptions {
   store: Store;
@@ -26,11 +27,14 @@ function refusalFor(error: FastifyError, limits: Limits): Refusal | undefined {
  * What both listeners share: valibot schemas, and failures as `{ message }`.
  * Requests are never logged, since they hold riders' addresses and keys.
  */
-export function createListener({
-  limits,
-  log,
-}: ListenerOptions): FastifyInstance {
-  const app = Fastify({ bodyLimit: limits.bodyBytes, requestTimeout: 30_000 });
+export function createListener(
+  { limits, log }: ListenerOptions,
+  fastPath?: FastPath,
+): FastifyInstance {
+  const app = Fastify({
+    bodyLimit: limits.bodyBytes,
+    serverFactory: (handleRequest) => createHttpServer(handleRequest, fastPath),
+  });
 
   app.setValidatorCompiler<v.GenericSchema>(
     ({ schema, httpPart = 'request' }) =>

@@ -39,6 +39,16 @@ test('a web page may read a refusal too, and no cache keeps it', async () => {
   expect(headers.has('cache-control')).toBe(false);
 });
 
+test('a URL that GET has validated still rejects POST', async () => {
+  await poll();
+
+  const response = await fetch(`${server.publicUrl}/live/commuter`, {
+    method: 'POST',
+  });
+
+  expect(response.status).toBe(404);
+});
+
 test('a poll gets 304 until something changes', async () => {
   const seen = { 'if-none-match': (await poll()).headers.get('etag') };
   await server.setTime('18:01');

@@ -1,15 +1,36 @@
 import type { FastifyInstance } from 'fastify';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import { liveDataUnavailable } from '../database/failures';
-import { cacheAnswers } from './answer-cache';
+import { cacheAnswers, type CachedAnswer } from './answer-cache';
 import { createListener, type ListenerOptions } from './listener';
 import { encodingFor } from './prepared-answer';
 import { publicHeaders } from './public-headers';
 import type { PublicRoute } from './public-route';
 
+/** Returns the current answer for one URL, or undefined if its views are stale. */
+type AnswerGetter = () => CachedAnswer | undefined;
+
 const PREFLIGHT_HEADERS = {
   'access-control-allow-headers': '*',
   'access-control-max-age': 86_400,
 };
+
+// The app requests six URLs. Unknown query parameters can produce any number.
+const MAX_VALIDATED_URLS = 100;
+
+function sendAnswer(
+  { etag, headers, encodedIn }: CachedAnswer,
+  request: IncomingMessage,
+  response: ServerResponse,
+): void {
+  if (request.headers['if-none-match']?.includes(etag)) {
+    response.writeHead(304, headers).end();
+    return;
+  }
+
+  const encoded = encodedIn(encodingFor(request.headers['accept-encoding']));
+  response.writeHead(200, headers.concat(encoded.headers)).end(encoded.body);
+}
 
 /** The riders' listener: no keys, no writes, and no query to the database. */
 export function createPublicListener(
@@ -17,7 +38,16 @@ export function createPublicListener(
   options: ListenerOptions,
 ): FastifyInstance {
   const { context, isFresh } = options.store;
-  const app = createListener(options);
+  const validatedUrls = new Map<string | undefined, AnswerGetter>();
+
+  // A repeated GET skips Fastify's routing and validation.
+  const app = createListener(options, (request, response) => {
+    const answer =
+      request.method === 'GET' && validatedUrls.get(request.url)?.();
+    if (!answer) return false;
+    sendAnswer(answer, request, response);
+    return true;
+  });
 
   app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.headers(publicHeaders(context));
@@ -25,26 +55,20 @@ export function createPublicListener(
   });
 
   for (const route of routes) {
-    const answerTo = cacheAnswers(route, context);
+    const getCachedAnswer = cacheAnswers(route, context);
     const schema = { querystring: route.query };
 
-    app.get(route.path, { schema }, (request, reply) => {
-      if (route.isLive && !isFresh(route.views)) throw liveDataUnavailable();
+    app.get(route.path, { schema }, ({ query, url, raw }, reply) => {
+      const getAnswer: AnswerGetter = () =>
+        route.isLive && !isFresh(route.views)
+          ? undefined
+          : getCachedAnswer(query);
+      const answer = getAnswer();
+      if (!answer) throw liveDataUnavailable();
 
-      const { etag, headers, encodedIn } = answerTo(request.query);
-      // The answer is ready to the byte, so Fastify has nothing to add.
-      const response = reply.hijack().raw;
-      if (request.headers['if-none-match']?.includes(etag)) {
-        response.writeHead(304, headers).end();
-        return;
-      }
-
-      const encoded = encodedIn(
-        encodingFor(request.headers['accept-encoding']),
-      );
-      response
-        .writeHead(200, headers.concat(encoded.headers))
-        .end(encoded.body);
+      if (validatedUrls.size >= MAX_VALIDATED_URLS) validatedUrls.clear();
+      validatedUrls.set(url, getAnswer);
+      sendAnswer(answer, raw, reply.hijack().raw);
     });
 
     app.options(route.path, (_request, reply) =>
