@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, tint, type ColorName } from '../theme/tokens';
 import { useColors } from '../theme/use-colors';
@@ -12,7 +12,7 @@ export interface IconProps {
 }
 
 /** A picture beside words, which screen readers pass over. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'text',
   fill,
@@ -28,7 +28,7 @@ export function Icon({
       />
     </View>
   );
-}
+});
 
 /** An icon on a disc tinted with its colour. `size` is the disc's. */
 export function RoundIcon({

@@ -1,10 +1,13 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { oncePer } from '../once-per';
 import { palettes, type Colors } from './tokens';
 
+export const ColorsContext = createContext<Colors>(palettes.light);
+
 /** The light or dark palette, following the system. */
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? palettes.dark : palettes.light;
+  return use(ColorsContext);
 }
 
 /** Makes the hook for a style sheet that depends on the palette. */

@@ -1,7 +1,10 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { use, useState, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { NoticeHost } from '@/core/notice/notice-host';
 import { ServicesContext } from '@/core/services';
+import { palettes } from '@/core/theme/tokens';
+import { ColorsContext } from '@/core/theme/use-colors';
 import { PreferredLocale } from '@/features/preferences';
 import { createServices } from '@/services';
 import { AppDrawer } from './app-drawer';
@@ -16,15 +19,19 @@ export function RootLayout(): ReactNode {
     () => handedIn ?? createServices(String(process.env.EXPO_PUBLIC_API_URL)),
   );
 
+  const colors = useColorScheme() === 'dark' ? palettes.dark : palettes.light;
+
   return (
     <ServicesContext value={services}>
-      <PreferredLocale>
-        <WhenReady>
-          <NoticeHost>
-            <AppDrawer />
-          </NoticeHost>
-        </WhenReady>
-      </PreferredLocale>
+      <ColorsContext value={colors}>
+        <PreferredLocale>
+          <WhenReady>
+            <NoticeHost>
+              <AppDrawer />
+            </NoticeHost>
+          </WhenReady>
+        </PreferredLocale>
+      </ColorsContext>
     </ServicesContext>
   );
 }

@@ -1,6 +1,9 @@
 import { lazy } from 'react';
 
-// Home need not wait for it, and it brings all of lodash.
+// A separate chunk, because it includes lodash. It loads with the first screen
+// that has a picker, so it is ready before the first tap.
+const dropdownModule = import('react-native-element-dropdown');
+
 export const Dropdown = lazy(async () => ({
-  default: (await import('react-native-element-dropdown')).Dropdown,
+  default: (await dropdownModule).Dropdown,
 }));

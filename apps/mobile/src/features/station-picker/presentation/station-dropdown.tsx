@@ -1,7 +1,13 @@
 import { network } from '@jodi/railway/bundled/network';
 import type { StationId } from '@jodi/railway/network';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import {
   StyleSheet,
   useWindowDimensions,
@@ -64,11 +70,14 @@ export function StationDropdown({
     void findStations.prepare();
   }, []);
 
-  function choose(id: StationId | undefined): void {
-    if (!id) return;
-    onClose();
-    onChange(id);
-  }
+  const chooseStation = useCallback(
+    (id: StationId | undefined): void => {
+      if (!id) return;
+      onClose();
+      onChange(id);
+    },
+    [onChange, onClose],
+  );
 
   const isBrowsing = query.trim() === '';
   const stations = isBrowsing ? network.stations : findStations(query);
@@ -80,7 +89,7 @@ export function StationDropdown({
         ? t(isCore ? 'stations.twinCities' : 'stations.outerLines')
         : undefined,
     isChosen: id === value,
-    choose: () => choose(id),
+    onChoose: chooseStation,
   }));
 
   const header = (
@@ -97,7 +106,7 @@ export function StationDropdown({
         value={query}
         onChangeText={setQuery}
         onSubmitEditing={({ nativeEvent }) =>
-          choose(findStations(nativeEvent.text)[0]?.id)
+          chooseStation(findStations(nativeEvent.text)[0]?.id)
         }
       />
     </FixedBody>
@@ -122,7 +131,7 @@ export function StationDropdown({
         flatListProps={{
           ...useScrollProps(),
           role: 'group',
-          initialNumToRender: 16,
+          initialNumToRender: 12,
           accessibilityLabel: label,
           maxToRenderPerBatch: 4,
           CellRendererComponent: StationOption,
@@ -130,7 +139,7 @@ export function StationDropdown({
             <EmptyState icon={SearchX} message={t('stations.noMatch')} />
           ),
         }}
-        onChange={(option: Option) => option.choose()}
+        onChange={(option: Option) => chooseStation(option.id)}
         onBlur={onClose}
       />
     </View>

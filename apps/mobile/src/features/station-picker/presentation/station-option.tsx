@@ -1,6 +1,7 @@
 import type { StationId } from '@jodi/railway/network';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type CellRendererProps } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { SectionHeading } from '@/core/components/section-heading';
 import { Tappable } from '@/core/components/tappable';
 import { Text } from '@/core/components/text';
@@ -13,18 +14,18 @@ export interface Option {
   /** Of the group that this station begins. */
   heading?: string;
   isChosen: boolean;
-  choose: () => void;
+  onChoose: (id: StationId) => void;
 }
 
 function OptionRow({ item, onLayout }: CellRendererProps<Option>): ReactNode {
-  const { id, name, heading, isChosen, choose } = item;
+  const { id, name, heading, isChosen, onChoose } = item;
   return (
     <View onLayout={onLayout}>
       {heading && <SectionHeading title={heading} />}
       <Tappable
         aria-label={sentence(name, id)}
         style={styles.option}
-        onPress={choose}
+        onPress={() => onChoose(id)}
       >
         <Text bold={isChosen} color={isChosen ? 'accent' : 'text'}>
           {name}
@@ -41,7 +42,7 @@ function OptionRow({ item, onLayout }: CellRendererProps<Option>): ReactNode {
  * Stands in for the dropdown's own row, which has no role and no heading. The
  * list would otherwise draw every row again with each batch that it adds.
  */
-export const StationOption = memo(OptionRow, (a, b) => a.item === b.item);
+export const StationOption = memo(OptionRow, (a, b) => shallow(a.item, b.item));
 
 const styles = StyleSheet.create({
   option: {

@@ -19,8 +19,8 @@ interface Props {
   opensAtNextTrain: boolean;
 }
 
-// Whoever is watching a train must see it arrive or leave.
-const STAYS_IN_SIGHT = 10 * MINUTE;
+// A row stays visible this long after its time, so its status change is seen.
+const PAST_ROW_VISIBLE_DURATION = 10 * MINUTE;
 
 export function BoardList({
   rows,
@@ -37,7 +37,10 @@ export function BoardList({
 
   const earlierCount =
     opensAtNextTrain && !isExpanded
-      ? countEarlier(rows, Math.max(openedAt, age.now - STAYS_IN_SIGHT))
+      ? countEarlier(
+          rows,
+          Math.max(openedAt, age.now - PAST_ROW_VISIBLE_DURATION),
+        )
       : 0;
 
   // Scrolling past the earlier rows would hide `controls`, so a button replaces them.
