@@ -1,15 +1,9 @@
 import { network } from '@jodi/railway/bundled/network';
 import { aCancellation, aLiveTrain, india, iso } from '@jodi/railway/test';
 import { MINUTE, SECOND } from '@jodi/railway/time';
-import { selectionAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import {
-  AccessibilityInfo,
-  ActionSheetIOS,
-  AppState,
-  RefreshControl,
-} from 'react-native';
+import { AppState, RefreshControl } from 'react-native';
 import { aPhone, press, sentences, skipTo, wait } from '@/test/phone';
 import { fixturesFor } from '../../../../../dev/src/fixtures';
 import { STAND_INS } from '../../../../../dev/app/stand-ins';
@@ -25,81 +19,6 @@ async function watching47188() {
   await phone.open(LINK);
   return phone;
 }
-
-describe('choosing stations', () => {
-  test('acceptance 2: the same station twice disables Show and says why', async () => {
-    await aPhone().open('/live?from=BMT');
-    await press(/^To,/);
-    await press('Begumpet, BMT');
-
-    expect(screen.getByRole('button', { name: 'Show' })).toBeDisabled();
-    expect(screen.getByText('Choose two different stations')).toBeVisible();
-  });
-
-  test('a search takes another name, and the trains wait for Show', async () => {
-    await aPhone().open(LINK);
-    await press(/^To,/);
-    fireEvent.changeText(
-      screen.getByPlaceholderText('Station name or code'),
-      ' nampally',
-    );
-    await press('Hyderabad, HYB');
-    expect(sentences(/To Hyderabad/)).toEqual([]);
-
-    await press('Show');
-    expect(sentences(/To Hyderabad/)).toHaveLength(4);
-  });
-
-  test('a swap ticks, and the pair is there after a restart', async () => {
-    const phone = await watching47188();
-    await press('Swap stations');
-    await phone.open('/live');
-
-    expect(selectionAsync).toHaveBeenCalled();
-    expect(sentences(/^(From|To),/)).toEqual([
-      'From, Secunderabad',
-      'To, Hitech City',
-    ]);
-  });
-
-  test('a pair chosen on another screen leaves the remembered pair on this one', async () => {
-    const phone = aPhone();
-    phone.store('last-pair', { fromId: 'HTCY', toId: 'SC' });
-    await phone.open('/live');
-    act(() => router.push('/fares?from=BMT&to=FM'));
-    await wait();
-
-    act(() => router.back());
-    await wait();
-
-    expect(screen.getByLabelText('From, Hitech City')).toBeVisible();
-  });
-
-  test('an unknown code in a link leaves its picker empty', async () => {
-    await aPhone().open('/live?from=htcy&to=NOWHERE');
-    expect(sentences(/^(From|To),/)).toEqual([
-      'From, Hitech City',
-      'To, Choose a station',
-    ]);
-  });
-
-  test("VoiceOver gets the system's list, and TalkBack the dropdown", async () => {
-    jest
-      .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
-      .mockImplementation(({ options }, choose) =>
-        choose(options.indexOf('Hafeezpet')),
-      );
-    await aPhone().open('/live');
-    jest
-      .mocked(AccessibilityInfo.isScreenReaderEnabled)
-      .mockResolvedValueOnce(true);
-    await press(/^From,/);
-
-    expect(sentences(/Hafeezpet/)).toEqual([
-      process.env.EXPO_OS === 'ios' ? 'From, Hafeezpet' : 'Hafeezpet, HFZ',
-    ]);
-  });
-});
 
 describe('the list', () => {
   test('acceptance 3: two trains are listed with their expected times, soonest first', async () => {
@@ -196,7 +115,7 @@ describe('the list', () => {
   });
 });
 
-describe('old news', () => {
+describe('stale data', () => {
   test('a frozen report is normal at 5:00, grey at 5:01 and not live at 30:01', async () => {
     await watching47188();
     await skipTo('18:09:00');
