@@ -31,7 +31,8 @@ describe('choosing stations', () => {
   });
 
   test('a swap ticks, and the pair is there after a restart', async () => {
-    const phone = await watching47188();
+    const phone = aPhone();
+    await phone.open(LINK);
     await press('Swap stations');
     await phone.open('/live');
 
