@@ -13,7 +13,7 @@ test('acceptance 12: a dialog names the site, then the browser opens', async ({
   await expect(page.getByRole('dialog')).toContainText(
     'enquiry.indianrail.gov.in',
   );
-  expect(await rider.barriers()).toEqual([]);
+  await expect.poll(rider.barriers).toEqual([]);
   expect(opened).toEqual([]);
 
   await rider.button('Open').click();
