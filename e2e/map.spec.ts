@@ -17,6 +17,7 @@ test("a station's sheet has its routes and trains, a train's stops, and the way 
   const sheet = page.getByRole('dialog');
   await rider.open('/map', '18:05');
   await map.tap(map.station('KCG'));
+  await map.waitForOpenSheet();
 
   await expect(sheet.getByRole('heading')).toHaveText([
     'Kacheguda',
@@ -51,6 +52,7 @@ test('a link centres its station, whose reach stays to explore once the sheet is
   await expect(page.getByRole('heading', { name: 'Begumpet' })).toBeVisible();
   await map.expectAt('BMT', { x: 195, y: 215 });
   await expect(legend).toBeVisible();
+  await map.waitForOpenSheet();
 
   await page.mouse.click(40, 120);
   await expect(page.getByRole('dialog')).toBeHidden();

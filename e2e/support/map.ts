@@ -1,5 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+// 48% of the default viewport's height.
+const OPEN_SHEET_HEIGHT = '405px';
+
 /** What a person sees of the Route Map, and does to it. */
 export function aMap(page: Page) {
   async function middleOf(mark: Locator) {
@@ -23,6 +26,13 @@ export function aMap(page: Page) {
       ]);
       return east.x - south.x;
     },
+
+    /** A click during the opening animation can miss its target. */
+    waitForOpenSheet: () =>
+      expect(page.getByTestId('AnimatedView')).toHaveCSS(
+        'height',
+        OPEN_SHEET_HEIGHT,
+      ),
 
     async tap(mark: Locator) {
       const { x, y } = await middleOf(mark);
