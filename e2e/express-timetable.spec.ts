@@ -13,7 +13,7 @@ test('acceptance 12: a dialog names the site, then the browser opens', async ({
   await expect(page.getByRole('dialog')).toContainText(
     'enquiry.indianrail.gov.in',
   );
-  await expect.poll(rider.barriers).toEqual([]);
+  expect(await rider.barriers()).toEqual([]);
   expect(opened).toEqual([]);
 
   await rider.button('Open').click();

@@ -149,27 +149,27 @@ for (const [width, colorScheme] of [
       await expect(page.getByTestId('label-SC')).toBeVisible();
       await search.fill('begumpt');
       await expect(rider.button('Begumpet, BMT')).toBeVisible();
-      await expect.poll(rider.barriers).toEqual([]);
+      expect(await rider.barriers()).toEqual([]);
 
       await search.press('Enter');
       await expect(rider.button('Set as From')).toBeVisible();
       await expect(page.getByRole('dialog')).toHaveCount(width < 900 ? 1 : 0);
       // axe ignores text that is still off screen while the sheet slides in.
-      await expect(rider.button(/47164/)).toBeInViewport({ ratio: 0.9 });
-      await expect.poll(rider.barriers).toEqual([]);
+      if (width < 900) await aMap(page).waitForOpenSheet();
+      expect(await rider.barriers()).toEqual([]);
 
       await rider.button(/47187/).press('Enter');
       await expect(rider.button('Back')).toBeVisible();
       await page.keyboard.press('Tab');
       await expect(rider.button('Back')).toBeFocused();
-      await expect.poll(rider.barriers).toEqual([]);
+      expect(await rider.barriers()).toEqual([]);
 
       await rider.button('Close').press('Enter');
       await expect(rider.button('Close')).toBeHidden();
       await rider.button('Show the list of routes').press('Enter');
       const hitechCity = rider.button(/^Hitech City(, \d+ min away)?$/);
       await expect(hitechCity).toHaveAccessibleName(/ away/);
-      await expect.poll(rider.barriers).toEqual([]);
+      expect(await rider.barriers()).toEqual([]);
 
       await hitechCity.press('Enter');
       await rider.button('Close').press('Enter');

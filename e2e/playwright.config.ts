@@ -4,8 +4,6 @@ import { launchOptions } from './support/chromium';
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
-  // A test that passes only on a retry is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
