@@ -129,6 +129,7 @@ test('offline, the routes are listed, and the switch goes either way', async ({
   await rider.button('Show the map').click();
   await expect(map.station('BMT')).toBeInViewport();
   await rider.button('Show the list of routes').click();
+  await map.waitForExpandedRoute();
   await rider.button('Begumpet').click();
   await expect(rider.button('Set as From')).toBeVisible();
 });
@@ -169,6 +170,7 @@ for (const [width, colorScheme] of [
       await rider.button('Show the list of routes').press('Enter');
       const hitechCity = rider.button(/^Hitech City(, \d+ min away)?$/);
       await expect(hitechCity).toHaveAccessibleName(/ away/);
+      await aMap(page).waitForExpandedRoute();
       expect(await rider.barriers()).toEqual([]);
 
       await hitechCity.press('Enter');

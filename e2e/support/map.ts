@@ -34,6 +34,21 @@ export function aMap(page: Page) {
         OPEN_SHEET_HEIGHT,
       ),
 
+    /** The next route's card overlaps the first route's rows until it has expanded. */
+    async waitForExpandedRoute() {
+      const lastRow = page.getByRole('button', { name: /^Ramachandrapuram/ });
+      const nextRoute = page
+        .getByRole('button', { name: / stations, / })
+        .nth(1);
+      await expect(async () => {
+        const rowBox = await lastRow.boundingBox();
+        const routeBox = await nextRoute.boundingBox();
+        expect(routeBox?.y).toBeGreaterThan(
+          rowBox ? rowBox.y + rowBox.height : Infinity,
+        );
+      }).toPass({ timeout: 20_000 });
+    },
+
     async tap(mark: Locator) {
       const { x, y } = await middleOf(mark);
       await page.mouse.click(x, y);
