@@ -6,21 +6,24 @@ import {
 } from '@jodi/railway/time';
 import { sql } from 'kysely';
 import type { ChangeContext, Database, View } from '../../../core';
-import { dayOf, type Day } from '../domain/history';
+import { createDay, type Day } from '../domain/history';
 import { COUNTS_AFTER, COUNTS_FOR } from '../domain/predict';
 import { reportedRuns, type TimedReport } from '../domain/reported-runs';
 
 async function loadDay(db: Database, date: ServiceDate): Promise<Day> {
-  const { rows } = await sql<TimedReport>`
-    select distinct on (train_no, call_index, event)
-      train_no, station_id, event,
-      round(date_part('epoch', scheduled_at) * 1000) as scheduled_at,
-      round(date_part('epoch', at) * 1000) as at
-    from reports
-    where service_date = ${date} and retracted_at is null
-    order by train_no, call_index, event, at desc
+  // One JSON value allocates far less in the driver than thousands of rows.
+  const { rows } = await sql<{ reports: TimedReport[] | null }>`
+    select json_agg(report) as reports from (
+      select distinct on (train_no, call_index, event)
+        train_no as "trainNo", station_id as "stationId", event,
+        round(date_part('epoch', scheduled_at) * 1000) as "scheduledAt",
+        round(date_part('epoch', at) * 1000) as at
+      from reports
+      where service_date = ${date} and retracted_at is null
+      order by train_no, call_index, event, at desc
+    ) as report
   `.execute(db);
-  return dayOf(reportedRuns(rows));
+  return createDay(reportedRuns(rows[0]?.reports ?? []));
 }
 
 const namesOf = (days: Map<string, Day>): string => [...days.keys()].join();

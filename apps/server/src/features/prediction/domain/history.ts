@@ -1,74 +1,81 @@
 import type { StationId, StationPair } from '@jodi/railway/network';
 import type { Instant } from '@jodi/railway/time';
-
-/** When something was due, and when it happened. */
-export interface Timing {
-  scheduledAt: Instant;
-  at: Instant;
-}
+import {
+  packVisits,
+  unpackVisits,
+  type IndexedVisit,
+  type PackedVisits,
+  type Timing,
+  type VisitTimes,
+} from './packed-visits';
 
 /** A train's stop at a station, as it was reported. */
-export interface Visit {
+export interface Visit extends VisitTimes {
   stationId: StationId;
-  arrival: Timing;
-  departure: Timing;
 }
 
-/** A train's way from one station to a later one. Durations are in ms. */
-export interface Stretch extends StationPair {
+/** How a train begins its way between two stations. Durations are in ms. */
+export interface StretchStart {
   /** How late the train set out. Negative when early. */
   delay: number;
   /** How long the timetable gives it. */
   allowed: number;
 }
 
-/** A stretch that a train has covered. */
-export interface Passage extends Stretch {
+/** A train's way from one station to a later one. */
+export interface Stretch extends StationPair, StretchStart {}
+
+/** How a train covered a stretch. */
+export interface Passage extends StretchStart {
   /** What was added to its delay. Negative when it made up time. */
   lost: number;
   endedAt: Instant;
 }
 
-/** A run's visits, in order. */
-type Run = readonly Visit[];
+/** One day's visits, by station. */
+export type Day = ReadonlyMap<StationId, PackedVisits>;
 
-/** For each station, the runs that visited it and its place in each. */
-export type Day = ReadonlyMap<StationId, ReadonlyMap<Run, number>>;
-
-export function dayOf(runs: readonly Run[]): Day {
-  const day = new Map<StationId, Map<Run, number>>();
-  for (const run of runs) {
-    for (const [place, { stationId }] of run.entries()) {
-      const places = day.get(stationId) ?? new Map<Run, number>();
-      day.set(stationId, places.set(run, place));
-    }
-  }
-  return day;
+/** @param runs Each run's visits, in order. */
+export function createDay(runs: readonly (readonly Visit[])[]): Day {
+  const visitsByStation = new Map<StationId, IndexedVisit[]>();
+  runs.forEach((run, runIndex) => {
+    run.forEach(({ stationId, arrival, departure }, visitIndex) => {
+      const visits = visitsByStation.get(stationId) ?? [];
+      visits.push({ runIndex, visitIndex, arrival, departure });
+      visitsByStation.set(stationId, visits);
+    });
+  });
+  return new Map(
+    Array.from(visitsByStation, ([id, visits]) => [id, packVisits(visits)]),
+  );
 }
 
-const delayOf = ({ at, scheduledAt }: Timing): number => at - scheduledAt;
+const getDelay = ({ at, scheduledAt }: Timing): number => at - scheduledAt;
 
-export function passageBetween(from: Visit, to: Visit): Passage {
-  const delay = delayOf(from.departure);
+export function getPassage(from: VisitTimes, to: VisitTimes): Passage {
+  const delay = getDelay(from.departure);
   return {
-    fromId: from.stationId,
-    toId: to.stationId,
     delay,
     allowed: to.arrival.scheduledAt - from.departure.scheduledAt,
-    lost: delayOf(to.arrival) - delay,
+    lost: getDelay(to.arrival) - delay,
     endedAt: to.arrival.at,
   };
 }
 
-/** How each of a day's trains fared between two stations. */
-export function passagesOn(day: Day, { fromId, toId }: StationPair): Passage[] {
-  const passages: Passage[] = [];
-  const endPlaces = day.get(toId);
-  day.get(fromId)?.forEach((start, run) => {
-    const end = endPlaces?.get(run) ?? start;
-    const from = run[start];
-    const to = run[end];
-    if (end > start && from && to) passages.push(passageBetween(from, to));
+/** The passage of each run of `day` that visited `fromId` and then `toId`. */
+export function listPassages(
+  day: Day,
+  { fromId, toId }: StationPair,
+): Passage[] {
+  const fromVisits = day.get(fromId);
+  const toVisits = day.get(toId);
+  if (!fromVisits || !toVisits) return [];
+
+  const toVisitsByRun = new Map(
+    unpackVisits(toVisits).map((visit) => [visit.runIndex, visit]),
+  );
+  return unpackVisits(fromVisits).flatMap((from) => {
+    const to = toVisitsByRun.get(from.runIndex);
+    return to && to.visitIndex > from.visitIndex ? getPassage(from, to) : [];
   });
-  return passages;
 }

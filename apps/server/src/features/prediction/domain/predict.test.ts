@@ -2,7 +2,7 @@ import { india } from '@jodi/railway/test';
 import { DAY, MINUTE } from '@jodi/railway/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { dayOf } from './history';
+import { createDay } from './history';
 import { predictDelay } from './predict';
 
 const NOW = india('18:00');
@@ -29,7 +29,7 @@ function lateAtB(leftLate, ...days) {
     delay: leftLate * MINUTE,
     allowed: 15 * MINUTE,
   };
-  const delay = predictDelay(days.map(dayOf), stretch, NOW);
+  const delay = predictDelay(days.map(createDay), stretch, NOW);
   return delay && delay / MINUTE;
 }
 

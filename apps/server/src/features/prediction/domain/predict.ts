@@ -1,5 +1,11 @@
 import { DAY, HOUR, MINUTE, type Instant } from '@jodi/railway/time';
-import { passagesOn, type Day, type Passage, type Stretch } from './history';
+import {
+  listPassages,
+  type Day,
+  type Passage,
+  type Stretch,
+  type StretchStart,
+} from './history';
 import { outcomeOf } from './vote';
 
 /** By this age a report has reached every process, so they all agree. */
@@ -17,9 +23,10 @@ const ALLOWANCE_FALLOFF = 2;
 const JUST_AHEAD = { within: HOUR, weight: 5 };
 
 /** On this scale, 1 minute late is about as far from 0 as 24 is from 10. */
-const lateness = ({ delay }: Stretch): number => Math.asinh(delay / MINUTE);
+const lateness = ({ delay }: StretchStart): number =>
+  Math.asinh(delay / MINUTE);
 
-const allowanceGap = (a: Stretch, b: Stretch): number =>
+const allowanceGap = (a: StretchStart, b: StretchStart): number =>
   Math.abs(a.allowed - b.allowed);
 
 function counts(passage: Passage, stretch: Stretch, now: Instant): boolean {
@@ -59,7 +66,7 @@ export function predictDelay(
   const passages: Passage[] = [];
   for (const day of history) {
     if (passages.length >= ENOUGH_PASSAGES) break;
-    for (const passage of passagesOn(day, stretch)) {
+    for (const passage of listPassages(day, stretch)) {
       if (counts(passage, stretch, now)) passages.push(passage);
     }
   }

@@ -1,5 +1,6 @@
 import type { StationId } from '@jodi/railway/network';
-import type { Timing, Visit } from './history';
+import type { Visit } from './history';
+import type { Timing } from './packed-visits';
 
 /** A stored report, among those of one service date. */
 export interface TimedReport extends Timing {
