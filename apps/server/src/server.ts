@@ -6,6 +6,7 @@ import { withDatabase } from './core/database/with-database';
 import { listen } from './core/http/listener';
 import { createOperatorListener } from './core/http/operator-listener';
 import { createPublicListener } from './core/http/public-listener';
+import { retainTickObject } from './core/http/retain-tick-object';
 import { LIMITS, type Limits } from './core/limits';
 import { reasonOf, type Log } from './core/log';
 import { openStore } from './core/store/store';
@@ -50,6 +51,7 @@ export async function startServer({
   limits: overrides,
   log = console.error,
 }: ServerOptions): Promise<RunningServer> {
+  retainTickObject();
   await withDatabase(databaseUrl, (db) => migrate(db, features));
 
   const limits = { ...LIMITS, ...overrides };

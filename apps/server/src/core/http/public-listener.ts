@@ -1,14 +1,14 @@
 import type { FastifyInstance } from 'fastify';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { liveDataUnavailable } from '../database/failures';
-import { cacheAnswers, type CachedAnswer } from './answer-cache';
+import { cacheAnswers, type Answer } from './answer-cache';
+import { chooseEncoding } from './encoding';
 import { createListener, type ListenerOptions } from './listener';
-import { encodingFor } from './prepared-answer';
 import { publicHeaders } from './public-headers';
 import type { PublicRoute } from './public-route';
 
 /** Returns the current answer for one URL, or undefined if its views are stale. */
-type AnswerGetter = () => CachedAnswer | undefined;
+type AnswerGetter = () => Answer | undefined;
 
 const PREFLIGHT_HEADERS = {
   'access-control-allow-headers': '*',
@@ -19,17 +19,18 @@ const PREFLIGHT_HEADERS = {
 const MAX_VALIDATED_URLS = 100;
 
 function sendAnswer(
-  { etag, headers, encodedIn }: CachedAnswer,
+  { content, notModifiedHeaders, getResponse }: Answer,
   request: IncomingMessage,
   response: ServerResponse,
 ): void {
-  if (request.headers['if-none-match']?.includes(etag)) {
-    response.writeHead(304, headers).end();
+  if (request.headers['if-none-match']?.includes(content.etag)) {
+    response.writeHead(304, notModifiedHeaders).end();
     return;
   }
 
-  const encoded = encodedIn(encodingFor(request.headers['accept-encoding']));
-  response.writeHead(200, headers.concat(encoded.headers)).end(encoded.body);
+  const encoding = chooseEncoding(request.headers['accept-encoding']);
+  const { headers, body } = getResponse(encoding);
+  response.writeHead(200, headers).end(body);
 }
 
 /** The riders' listener: no keys, no writes, and no query to the database. */
@@ -55,14 +56,13 @@ export function createPublicListener(
   });
 
   for (const route of routes) {
-    const getCachedAnswer = cacheAnswers(route, context);
+    const createAnswerGetter = cacheAnswers(route, context);
     const schema = { querystring: route.query };
 
     app.get(route.path, { schema }, ({ query, url, raw }, reply) => {
+      const getCachedAnswer = createAnswerGetter(query);
       const getAnswer: AnswerGetter = () =>
-        route.isLive && !isFresh(route.views)
-          ? undefined
-          : getCachedAnswer(query);
+        route.isLive && !isFresh(route.views) ? undefined : getCachedAnswer();
       const answer = getAnswer();
       if (!answer) throw liveDataUnavailable();
 
