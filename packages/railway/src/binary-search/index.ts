@@ -1,14 +1,13 @@
-/** The length of the prefix of `sortedItems` that satisfies `predicate`, in O(log n). */
-export function countWhile<Item extends object>(
-  sortedItems: readonly Item[],
-  predicate: (item: Item) => boolean,
+/** How many of `sortedValues` are less than `limit`, in O(log n). */
+export function countBelow(
+  sortedValues: readonly number[],
+  limit: number,
 ): number {
   let low = 0;
-  let high = sortedItems.length;
+  let high = sortedValues.length;
   while (low < high) {
     const middle = (low + high) >> 1;
-    const item = sortedItems[middle];
-    if (item && predicate(item)) low = middle + 1;
+    if ((sortedValues[middle] ?? limit) < limit) low = middle + 1;
     else high = middle;
   }
   return low;

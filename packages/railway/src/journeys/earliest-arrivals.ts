@@ -1,4 +1,4 @@
-import { countWhile } from '../binary-search';
+import { countBelow } from '../binary-search';
 import { type Hop, type Minute, type Stop, type Stops } from './hops';
 import { MIN_CHANGE_MIN } from './journey';
 
@@ -40,11 +40,11 @@ function boardAt(search: Search, stop: Stop): void {
   const soonest = readyAt(arrivals, stop);
   if (soonest > deadline) return;
 
-  for (const { to, hops } of stop.links) {
+  for (const { to, hops, departures } of stop.links) {
     if (soonest >= readyAt(arrivals, to)) continue;
-    const gone = countWhile(hops, (hop) => hop.departure < soonest);
-    for (let place = gone; place < hops.length; place++) {
-      const hop = hops[place];
+    const firstIndex = countBelow(departures, soonest);
+    for (let index = firstIndex; index < hops.length; index++) {
+      const hop = hops[index];
       if (!hop || hop.departure >= readyAt(arrivals, to)) break;
       ride(search, hop);
     }

@@ -1,4 +1,4 @@
-import { countWhile } from '../binary-search';
+import { countBelow } from '../binary-search';
 import { arrivalAt, readyAt } from './earliest-arrivals';
 import { type Hop, type Minute, type Stop } from './hops';
 import { MIN_CHANGE_MIN } from './journey';
@@ -52,9 +52,9 @@ function rideBack(
   arriveBy: Minute,
   onward?: Leg,
 ): void {
-  const inTime = countWhile(stop.hopsIn, (hop) => hop.arrival <= arriveBy);
-  for (let place = inTime - 1; place >= 0; place--) {
-    const last = stop.hopsIn[place];
+  const inTimeCount = countBelow(stop.arrivalsIn, arriveBy + 1);
+  for (let index = inTimeCount - 1; index >= 0; index--) {
+    const last = stop.hopsIn[index];
     if (!last || last.arrival < arrivalAt(arrivals, stop)) return;
     if (last.arrival <= departureOf(latest[origin.index])) return;
 

@@ -22,14 +22,24 @@ export interface Hop {
   toCall: Call;
 }
 
+/** The hops from one stop to a next one. */
+interface Link {
+  to: Stop;
+  /** In order of departure. */
+  hops: Hop[];
+  /** Of `hops`, for binary search. */
+  departures: Minute[];
+}
+
 /** A station, with the trains through it. */
 export interface Stop {
-  /** Its place in the arrays that a search keeps. */
+  /** Its index in the arrays that a search keeps. */
   index: number;
   /** In order of arrival. */
   hopsIn: Hop[];
-  /** The hops to each stop that comes next, in order of departure. */
-  links: { to: Stop; hops: Hop[] }[];
+  /** Of `hopsIn`, for binary search. */
+  arrivalsIn: Minute[];
+  links: Link[];
 }
 
 export type Stops = ReadonlyMap<StationId, Stop>;
@@ -38,8 +48,9 @@ export function stopsOf(runs: readonly Run[]): Stops {
   const stops = new Map<StationId, Stop>();
   const stopOf = ({ stationId }: Call): Stop => {
     const known = stops.get(stationId);
-    const stop = known ?? { index: stops.size, hopsIn: [], links: [] };
-    if (!known) stops.set(stationId, stop);
+    if (known) return known;
+    const stop = { index: stops.size, hopsIn: [], arrivalsIn: [], links: [] };
+    stops.set(stationId, stop);
     return stop;
   };
 
@@ -63,12 +74,17 @@ export function stopsOf(runs: readonly Run[]): Stops {
     }
   }
 
-  for (const { hopsIn, links } of stops.values()) {
-    hopsIn.sort((a, b) => a.arrival - b.arrival);
-    for (const { hops } of links)
-      hops.sort((a, b) => a.departure - b.departure);
-  }
+  stops.forEach(sortHops);
   return stops;
+}
+
+function sortHops(stop: Stop): void {
+  stop.hopsIn.sort((a, b) => a.arrival - b.arrival);
+  stop.arrivalsIn = stop.hopsIn.map(({ arrival }) => arrival);
+  for (const link of stop.links) {
+    link.hops.sort((a, b) => a.departure - b.departure);
+    link.departures = link.hops.map(({ departure }) => departure);
+  }
 }
 
 /** A call that the reports put before an earlier one is nothing to plan by. */
@@ -86,7 +102,7 @@ function connect(hop: Hop): Hop {
   const { from, to, previous } = hop;
   const link = from.links.find((each) => each.to === to);
   if (link) link.hops.push(hop);
-  else from.links.push({ to, hops: [hop] });
+  else from.links.push({ to, hops: [hop], departures: [] });
   to.hopsIn.push(hop);
   if (previous) previous.next = hop;
   return hop;
