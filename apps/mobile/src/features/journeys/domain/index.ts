@@ -1,2 +1,2 @@
 export { canBeCaught, isToCome } from './outlook';
-export { sensibleJourneys } from './sensible-journeys';
+export { selectUsableRuns, sensibleJourneys } from './sensible-journeys';

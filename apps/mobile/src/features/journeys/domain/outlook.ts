@@ -19,7 +19,7 @@ import {
   type Instant,
   type TimeWindow,
 } from '@jodi/railway/time';
-import { sensibleJourneys } from './sensible-journeys';
+import { selectUsableRuns, sensibleJourneys } from './sensible-journeys';
 
 /** What a rider at From can take to To, each list in order of time. */
 export interface Outlook {
@@ -101,12 +101,13 @@ function outlookIn(
       .filter((ride) => canBeCaught(ride, now))
       .map(({ alight }) => alight.arrival),
   );
+  const usableRuns = selectUsableRuns(runs, now, directArrival);
 
   return {
     atPlatform: section('atPlatform'),
     running: section('running'),
     later: lastListed ? later.slice(0, later.indexOf(lastListed) + 1) : later,
-    connections: sensibleJourneys(runs, pair, window)
+    connections: sensibleJourneys(usableRuns, pair, window)
       .filter((journey) => arrivalOf(journey) < directArrival)
       .slice(0, CONNECTIONS),
   };

@@ -1,12 +1,36 @@
 import { changesOf, createPlanner, type Journey } from '@jodi/railway/journeys';
 import type { StationPair } from '@jodi/railway/network';
-import type { Run } from '@jodi/railway/runs';
-import { DAY, minutesBetween, type TimeWindow } from '@jodi/railway/time';
+import { destinationOf, originOf, type Run } from '@jodi/railway/runs';
+import { DAY, type Instant, type TimeWindow } from '@jodi/railway/time';
 import { oncePer } from '@/core/once-per';
 
 const LONGEST_SENSIBLE_WAIT_MIN = 120;
 
 export const plannerFor = oncePer(createPlanner);
+
+function isSensible(journey: Journey): boolean {
+  return changesOf(journey).every(
+    ({ waitMin }) => waitMin <= LONGEST_SENSIBLE_WAIT_MIN,
+  );
+}
+
+/**
+ * The runs that a journey can use if it leaves from `start` and arrives by
+ * `deadline`. A planner builds in time proportional to its runs.
+ */
+export function selectUsableRuns(
+  runs: readonly Run[],
+  start: Instant,
+  deadline: Instant,
+): readonly Run[] {
+  // Returning `runs` itself lets every pair share its planner.
+  if (deadline === Infinity) return runs;
+  return runs.filter(
+    (run) =>
+      originOf(run).departure <= deadline &&
+      destinationOf(run).arrival >= start,
+  );
+}
 
 /**
  * The best journeys that leave in a window. One that means hours on a platform
@@ -15,18 +39,12 @@ export const plannerFor = oncePer(createPlanner);
 export function sensibleJourneys(
   runs: readonly Run[],
   pair: StationPair,
-  { start, end }: TimeWindow,
+  window: TimeWindow,
 ): Journey[] {
-  const best = plannerFor(runs).journeys(pair, {
-    start,
-    end: Math.max(end, start + DAY),
-  });
-  const sensible = best.filter((journey) =>
-    changesOf(journey).every(
-      ({ waitMin }) => waitMin <= LONGEST_SENSIBLE_WAIT_MIN,
-    ),
-  );
-  return (sensible.length > 0 ? sensible : best).filter(
-    ({ rides: [first] }) => minutesBetween(first.board.departure, end) >= 0,
-  );
+  const planner = plannerFor(runs);
+  const journeys = planner.journeys(pair, window);
+  if (journeys.some(isSensible)) return journeys.filter(isSensible);
+
+  const wholeDay = { start: window.start, end: window.start + DAY };
+  return planner.journeys(pair, wholeDay).some(isSensible) ? [] : journeys;
 }

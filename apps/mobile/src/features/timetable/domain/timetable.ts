@@ -14,7 +14,7 @@ import {
   type Instant,
   type TimeWindow,
 } from '@jodi/railway/time';
-import { sensibleJourneys } from '@/features/journeys/domain';
+import { selectUsableRuns, sensibleJourneys } from '@/features/journeys/domain';
 
 interface Timetable {
   /** Every direct train, and each connection that beats them, by departure. */
@@ -47,10 +47,19 @@ function journeysIn(
   pair: StationPair,
 ): Journey[] {
   const runs = runsDuring({ start, end: end + DAY }).map(asScheduled);
-  const direct = ridesBetween(runs, pair)
+  const directRides = ridesBetween(runs, pair);
+  const direct = directRides
     .filter(({ board }) => start <= board.departure && board.departure <= end)
     .map((ride): Journey => ({ rides: [ride] }));
-  const connections = sensibleJourneys(runs, pair, { start, end }).filter(
+
+  // A connection is no use if waiting for a later direct train arrives sooner.
+  const deadline = Math.min(
+    ...directRides
+      .filter((ride) => ride.board.departure > end && !isRideCancelled(ride))
+      .map(({ alight }) => alight.arrival),
+  );
+  const usableRuns = selectUsableRuns(runs, start, deadline);
+  const connections = sensibleJourneys(usableRuns, pair, { start, end }).filter(
     ({ rides }) => rides.length > 1,
   );
   return [...direct, ...connections].sort(
