@@ -89,22 +89,27 @@ export function placeLabels(
     const nearbyDiscs = discs.filter(isNearby);
     const nearbyTaken = taken.filter(isNearby);
     const mustShow = station.isMajor || station.stationId === selectedId;
-    const [best] = SIDES.map((side) => {
+    const candidates = SIDES.map((side) => {
       const label = labelOn(side, station, size);
       const box = {
         ...size,
         x: searchArea.x + label.x,
         y: searchArea.y + label.y,
       };
-      const cost =
-        countOverlaps(box, nearbyPoints) +
-        countOverlaps(box, nearbyDiscs) * DISC_COST;
-      return { label, box, cost };
-    })
-      .filter(
-        ({ box, cost }) =>
-          (mustShow || cost === 0) && countOverlaps(box, nearbyTaken) === 0,
-      )
+      return { label, box };
+    });
+    const obstacles = mustShow
+      ? nearbyTaken
+      : [...nearbyTaken, ...nearbyDiscs, ...nearbyPoints];
+    const [best] = candidates
+      .filter(({ box }) => !obstacles.some((other) => overlap(box, other)))
+      .map(({ label, box }) => ({
+        label,
+        box,
+        cost:
+          countOverlaps(box, nearbyPoints) +
+          countOverlaps(box, nearbyDiscs) * DISC_COST,
+      }))
       .sort((a, b) => a.cost - b.cost);
 
     if (best) {

@@ -1,5 +1,6 @@
 import { network } from '@jodi/railway/bundled/network';
 import type { Route, StationId } from '@jodi/railway/network';
+import { oncePer } from '@/core/once-per';
 import { bearing, spotOf } from './plane';
 
 export function routesAt(stationId: StationId): Route[] {
@@ -14,10 +15,14 @@ export function routesAt(stationId: StationId): Route[] {
  */
 export function laneAt(route: Route, stationId: StationId): number {
   return routesAt(stationId).reduce(
-    (lane, other) => lane - sideOf(other, route) / 2,
+    (lane, other) => lane - getSideLookup(route)(other) / 2,
     0,
   );
 }
+
+const getSideLookup = oncePer((route: Route) =>
+  oncePer((branch: Route) => sideOf(branch, route)),
+);
 
 /** 1 if a branch leaves to the right of a route, -1 to its left, else 0. */
 function sideOf(branch: Route, route: Route): number {

@@ -52,8 +52,9 @@ export function useArrangement(hasDetails: boolean): Arrangement {
         layout: { width, height },
       },
     }) => {
+      const hasChanged = width !== size.width || height !== size.height;
       // A browser measures a screen that another hides as nothing.
-      if (width > 0) setSize({ width, height });
+      if (hasChanged && width > 0) setSize({ width, height });
     },
     isWide,
     isTight,

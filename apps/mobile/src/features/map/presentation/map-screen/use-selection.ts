@@ -36,7 +36,9 @@ export function useSelection({ now, runsDuring }: Trains): Selection {
   const [details, setDetails] = useState<Details>({});
 
   return useMemo(() => {
-    const runs = runsDuring({ start: now, end: now + LOOK_AHEAD });
+    // Only a station's departures include trains that are not yet running.
+    const end = stationId ? now + LOOK_AHEAD : now;
+    const runs = runsDuring({ start: now, end });
     const run = runs.find((each) => runKey(each) === details.runKey);
     const reach =
       stationId && !run

@@ -1,6 +1,5 @@
 import { memo, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import type { DerivedValue } from 'react-native-reanimated';
 import { Text } from '@/core/components/text';
 import { useLocale } from '@/core/i18n/locale';
 import { useColors } from '@/core/theme/use-colors';
@@ -10,9 +9,7 @@ import { stationDisc } from '../marks/station-disc';
 import { StationLabel } from '../marks/station-label';
 import { Pin } from './pin';
 
-interface Props extends Omit<Scene, 'trains'> {
-  scale: DerivedValue<number>;
-}
+type Props = Omit<Scene, 'trains'>;
 
 const OPEN_WATER = { x: 0, y: 0 };
 const LAKE_NAME: Box = { x: 0, y: 0, width: 240, height: 16 };
@@ -32,14 +29,13 @@ export const Places = memo(function Places({
   layout,
   labels,
   highlight,
-  scale,
 }: Props): ReactNode {
   const { t } = useLocale();
   const colors = useColors();
   return (
     <>
       {layout.scale >= LAKE_NAMED_FROM_SCALE && (
-        <Pin at={OPEN_WATER} scale={scale}>
+        <Pin at={OPEN_WATER}>
           <View style={over(LAKE_NAME)}>
             <Text centered size="mapLabel" color="onWater">
               {t('map.lake')}
@@ -51,7 +47,7 @@ export const Places = memo(function Places({
         const label = labels.get(stationId);
         return (
           label && (
-            <Pin key={stationId} at={place} scale={scale}>
+            <Pin key={stationId} at={place}>
               <View testID={`label-${stationId}`} style={over(label)}>
                 <StationLabel
                   stationId={stationId}
@@ -64,7 +60,7 @@ export const Places = memo(function Places({
         );
       })}
       {[...layout.stations].reverse().map((station) => (
-        <Pin key={station.stationId} at={station} scale={scale}>
+        <Pin key={station.stationId} at={station}>
           <View
             testID={`station-${station.stationId}`}
             style={stationDisc(colors, station, highlight)}

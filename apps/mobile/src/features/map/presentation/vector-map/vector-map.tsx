@@ -5,16 +5,13 @@ import {
   GestureDetector,
   GestureHandlerRootView,
 } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useDerivedValue,
-} from 'react-native-reanimated';
+import { useDerivedValue } from 'react-native-reanimated';
 import { useLocale } from '@/core/i18n/locale';
 import { markAt } from '../../domain/scene';
 import type { MapViewProps } from '../map-view';
 import { TrainBadge } from '../marks/train-badge';
 import { Ground } from './ground';
-import { Pin } from './pin';
+import { Pin, PinLayer } from './pin';
 import { Places } from './places';
 import { useCamera } from './use-camera';
 import { useTouch } from './use-touch';
@@ -41,9 +38,6 @@ export function VectorMap({
     y: shown.get().y + size.height / 2,
   }));
   const projection = useMemo(() => ({ origin, scale }), [origin, scale]);
-  const atOrigin = useAnimatedStyle(() => ({
-    transform: [{ translateX: origin.get().x }, { translateY: origin.get().y }],
-  }));
 
   const touch = useTouch(camera, size, (place, tappedScale) => {
     const mark = markAt(scene, place, tappedScale);
@@ -60,19 +54,13 @@ export function VectorMap({
               highlight={highlight}
               projection={projection}
             />
-            <Animated.View style={[styles.pins, atOrigin]}>
-              <Places
-                layout={layout}
-                labels={labels}
-                highlight={highlight}
-                scale={scale}
-              />
+            <PinLayer projection={projection}>
+              <Places layout={layout} labels={labels} highlight={highlight} />
               {trains.map(({ run, heading, ...place }) => (
                 <Pin
                   key={runKey(run)}
                   testID={`train-${run.trainNo}`}
                   at={place}
-                  scale={scale}
                 >
                   <TrainBadge
                     run={run}
@@ -82,7 +70,7 @@ export function VectorMap({
                   />
                 </Pin>
               ))}
-            </Animated.View>
+            </PinLayer>
           </View>
         </GestureDetector>
       </GestureHandlerRootView>
@@ -92,5 +80,4 @@ export function VectorMap({
 
 const styles = StyleSheet.create({
   canvas: { flex: 1, overflow: 'hidden' },
-  pins: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 });
