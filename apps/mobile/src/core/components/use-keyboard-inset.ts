@@ -6,7 +6,10 @@ import { Keyboard, Platform } from 'react-native';
  * 0 on iOS, where `automaticallyAdjustKeyboardInsets` adds the inset.
  */
 export function useKeyboardInset(): number {
-  const [height, setHeight] = useState(0);
+  // A list of search results mounts while the keyboard is already open.
+  const [height, setHeight] = useState(() =>
+    Platform.OS === 'android' ? (Keyboard.metrics()?.height ?? 0) : 0,
+  );
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
