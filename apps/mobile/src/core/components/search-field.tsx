@@ -8,50 +8,54 @@ import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { TextField, type TextFieldProps } from './text-field';
 
-const LONGEST_QUERY = 80;
+const MAX_QUERY_LENGTH = 80;
 
-/**
- * Shows each keystroke at once and reports it in a transition, so that results
- * never hold up typing. `value` may trail the box; a submit event's text cannot.
- */
-export function SearchField({
+/** A keystroke renders only this component. All else follows in a transition. */
+function OptimisticTextField({
   value,
   onChangeText,
   ...props
 }: TextFieldProps): ReactNode {
-  const { t } = useLocale();
-  const [text, showText] = useOptimistic(value);
-  const change = (typed: string): void =>
+  const [text, setOptimisticText] = useOptimistic(value);
+  const changeText = (newText: string): void =>
     startTransition(() => {
-      showText(typed);
-      onChangeText(typed);
+      setOptimisticText(newText);
+      onChangeText(newText);
     });
 
+  return <TextField {...props} value={text} onChangeText={changeText} />;
+}
+
+/**
+ * A box whose results never hold up typing. `value` may trail the box; a submit
+ * event's text cannot.
+ */
+export function SearchField(props: TextFieldProps): ReactNode {
+  const { t } = useLocale();
+
   return (
-    <TextField
+    <OptimisticTextField
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
       enterKeyHint="search"
-      maxLength={LONGEST_QUERY}
+      maxLength={MAX_QUERY_LENGTH}
       leading={
         <View style={styles.lens}>
           <Icon icon={Search} color="muted" size={20} />
         </View>
       }
       trailing={
-        text !== '' && (
+        props.value !== '' && (
           <IconButton
             icon={X}
             size={18}
             color="muted"
             label={t('common.clear')}
-            onPress={() => change('')}
+            onPress={() => props.onChangeText('')}
           />
         )
       }
-      value={text}
-      onChangeText={change}
       {...props}
     />
   );

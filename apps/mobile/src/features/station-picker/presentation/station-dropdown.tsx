@@ -1,9 +1,9 @@
 import { network } from '@jodi/railway/bundled/network';
 import type { StationId } from '@jodi/railway/network';
-import SearchX from 'lucide-react-native/icons/search-x';
 import {
   useCallback,
   useEffect,
+  useMemo,
   useRef,
   useState,
   type ReactNode,
@@ -17,17 +17,15 @@ import {
 import type { IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/core/components/button';
-import { EmptyState } from '@/core/components/empty-state';
 import { Row } from '@/core/components/layout';
-import { FixedBody, useScrollProps } from '@/core/components/scroll-body';
-import { SearchField } from '@/core/components/search-field';
+import { useScrollProps } from '@/core/components/scroll-body';
 import { Text } from '@/core/components/text';
 import { useLocale } from '@/core/i18n/locale';
 import { COLUMN_WIDTH, radius, space } from '@/core/theme/tokens';
 import { themedStyles, useColors } from '@/core/theme/use-colors';
-import { findStations } from '../domain/find-stations';
 import { Dropdown } from './dropdown';
-import { StationOption, type Option } from './station-option';
+import { StationCell, type StationItem } from './station-cell';
+import { StationSearch } from './station-search';
 
 interface Props {
   label: string;
@@ -52,64 +50,57 @@ function useSheetFrame(): ViewStyle {
   };
 }
 
-/** The open list of stations. The library only filters, so ranking is ours. */
+/**
+ * The open list of stations. The library cannot rank, and renders changed
+ * `data` in one blocking task, so `StationSearch` lists the matches itself.
+ */
 export function StationDropdown({
   label,
   value,
   onChange,
   onClose,
 }: Props): ReactNode {
-  const { t, local } = useLocale();
+  const { t } = useLocale();
   const styles = useStyles();
   const sheetFrame = useSheetFrame();
-  const [query, setQuery] = useState('');
+  const [isSearching, setIsSearching] = useState(false);
   const dropdown = useRef<IDropdownRef>(null);
 
-  useEffect(() => {
-    dropdown.current?.open();
-    void findStations.prepare();
-  }, []);
+  useEffect(() => dropdown.current?.open(), []);
 
   const chooseStation = useCallback(
-    (id: StationId | undefined): void => {
-      if (!id) return;
+    (id: StationId): void => {
       onClose();
       onChange(id);
     },
     [onChange, onClose],
   );
 
-  const isBrowsing = query.trim() === '';
-  const stations = isBrowsing ? network.stations : findStations(query);
-  const options = stations.map(({ id, names, isCore }, index): Option => ({
-    id,
-    name: local(names),
-    heading:
-      isBrowsing && isCore !== stations[index - 1]?.isCore
-        ? t(isCore ? 'stations.twinCities' : 'stations.outerLines')
-        : undefined,
-    isChosen: id === value,
-    onChoose: chooseStation,
-  }));
+  const items = useMemo(
+    () =>
+      network.stations.map((station, index, stations): StationItem => ({
+        station,
+        isFirstInGroup: station.isCore !== stations[index - 1]?.isCore,
+        isChosen: station.id === value,
+        onChoose: chooseStation,
+      })),
+    [chooseStation, value],
+  );
 
-  const header = (
-    <FixedBody>
-      <Row wrap spread>
-        <Text bold role="heading" aria-level={2} size="title">
-          {label}
-        </Text>
-        <Button look="plain" label={t('common.cancel')} onPress={onClose} />
-      </Row>
-      <SearchField
-        autoFocus
-        label={t('stations.search')}
-        value={query}
-        onChangeText={setQuery}
-        onSubmitEditing={({ nativeEvent }) =>
-          chooseStation(findStations(nativeEvent.text)[0]?.id)
-        }
-      />
-    </FixedBody>
+  const search = (
+    <StationSearch
+      heading={
+        <Row wrap spread>
+          <Text bold role="heading" aria-level={2} size="title">
+            {label}
+          </Text>
+          <Button look="plain" label={t('common.cancel')} onPress={onClose} />
+        </Row>
+      }
+      chosenId={value}
+      onChoose={chooseStation}
+      onSearchingChange={setIsSearching}
+    />
   );
 
   return (
@@ -120,26 +111,24 @@ export function StationDropdown({
         mode="auto"
         dropdownPosition="bottom"
         autoScroll={false}
-        data={options}
-        labelField="name"
-        valueField="id"
+        data={items}
+        labelField="station.id"
+        valueField="station.id"
         placeholder=""
         backgroundColor={useColors().scrim}
         containerStyle={[styles.sheet, sheetFrame]}
         renderRightIcon={() => null}
-        renderInputSearch={() => header}
+        renderInputSearch={() => search}
         flatListProps={{
           ...useScrollProps(),
           role: 'group',
-          initialNumToRender: 12,
           accessibilityLabel: label,
+          style: isSearching && styles.hidden,
+          initialNumToRender: 12,
           maxToRenderPerBatch: 4,
-          CellRendererComponent: StationOption,
-          ListEmptyComponent: (
-            <EmptyState icon={SearchX} message={t('stations.noMatch')} />
-          ),
+          CellRendererComponent: StationCell,
         }}
-        onChange={(option: Option) => chooseStation(option.id)}
+        onChange={({ station }: StationItem) => chooseStation(station.id)}
         onBlur={onClose}
       />
     </View>
@@ -148,6 +137,7 @@ export function StationDropdown({
 
 const useStyles = themedStyles((colors) => ({
   anchor: StyleSheet.absoluteFill,
+  hidden: { display: 'none' },
   sheet: {
     maxHeight: '100%',
     paddingTop: space.m,
