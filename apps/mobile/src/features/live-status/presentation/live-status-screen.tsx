@@ -1,6 +1,7 @@
 import TrainFront from 'lucide-react-native/icons/train-front';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/core/components/button';
+import { Deferred } from '@/core/components/deferred';
 import { EmptyState } from '@/core/components/empty-state';
 import { Column, Row } from '@/core/components/layout';
 import { Screen } from '@/core/components/screen';
@@ -46,7 +47,9 @@ export function LiveStatusScreen(): ReactNode {
         </Row>
         <TrainsBanner trains={trains} />
         {pair && isShown ? (
-          <Results pair={pair} trains={trains} />
+          <Deferred key={`${pair.fromId} ${pair.toId}`}>
+            <Results pair={pair} trains={trains} />
+          </Deferred>
         ) : (
           <EmptyState icon={TrainFront} message={t('live.prompt')} />
         )}

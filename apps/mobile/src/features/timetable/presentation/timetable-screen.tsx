@@ -1,6 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { network } from '@jodi/railway/bundled/network';
 import { useState, type ReactNode } from 'react';
+import { Deferred } from '@/core/components/deferred';
 import { EmptyState } from '@/core/components/empty-state';
 import { Note } from '@/core/components/note';
 import { Screen } from '@/core/components/screen';
@@ -26,6 +27,7 @@ export function TimetableScreen(): ReactNode {
   const trains = useTrains();
   const stations = usePairChoice();
   const [choice, setChoice] = useState<WindowChoice>({});
+  const { pair } = stations;
   const { now } = trains;
   const form = formFor(choice, now);
   const window = windowOf(form);
@@ -61,8 +63,10 @@ export function TimetableScreen(): ReactNode {
               </Text>
             }
           >
-            {stations.pair ? (
-              <Journeys pair={stations.pair} window={window} trains={trains} />
+            {pair ? (
+              <Deferred key={`${pair.fromId} ${pair.toId}`}>
+                <Journeys pair={pair} window={window} trains={trains} />
+              </Deferred>
             ) : (
               <EmptyState icon={Clock} message={t('timetable.prompt')} />
             )}
