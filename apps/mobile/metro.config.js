@@ -14,6 +14,15 @@ const config = getDefaultConfig(__dirname);
 
 config.resolver.assetExts.push('woff2');
 
+// `inlineRequires` evaluates a module at its first use. That reorders side
+// effects, so it is limited to the platform whose bundle the tests run.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: platform === 'web',
+  },
+});
+
 // Babel inlines `apiUrl`, so a different value must invalidate the cache.
 config.cacheVersion += apiUrl;
 

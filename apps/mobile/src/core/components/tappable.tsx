@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import {
   Animated,
-  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { pressFade } from '../theme/tokens';
 
 export interface TappableProps extends Omit<
   PressableProps,
@@ -24,14 +24,14 @@ export function Tappable({ style, ...props }: TappableProps): ReactNode {
   const fadeTo = (toValue: number): void =>
     Animated.timing(opacity, {
       toValue,
-      duration: 200,
-      useNativeDriver: Platform.OS !== 'web',
+      duration: pressFade.durationMs,
+      useNativeDriver: true,
     }).start();
 
   return (
     <FadingPressable
       role="button"
-      onPressIn={() => fadeTo(0.6)}
+      onPressIn={() => fadeTo(pressFade.opacity)}
       onPressOut={() => fadeTo(1)}
       {...props}
       style={[style, { opacity }]}

@@ -1,5 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { getCachedStyle } from '../theme/cached-style';
 import { scriptOf, textStyle, type TextSize } from '../theme/text-style';
 import type { ColorName } from '../theme/tokens';
 import { useColors } from '../theme/use-colors';
@@ -22,10 +23,15 @@ export function Text({
   style,
   ...props
 }: Props): ReactNode {
-  const colors = useColors();
+  const colorValue = useColors()[color];
   const words = Children.toArray(props.children)
     .filter((child) => typeof child === 'string')
     .join('');
+  const script = scriptOf(words);
+  const fontStyle = getCachedStyle([script, size, bold, colorValue], () => ({
+    ...textStyle(script, size, bold),
+    color: colorValue,
+  }));
   return (
     <NativeText
       {...props}
@@ -35,8 +41,7 @@ export function Text({
         /\d:\d/.test(words) && styles.tabular,
         struck && styles.struck,
         centered && styles.centered,
-        textStyle(scriptOf(words), size, bold),
-        { color: colors[color] },
+        fontStyle,
         style,
       ]}
     />

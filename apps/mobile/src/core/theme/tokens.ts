@@ -29,6 +29,8 @@ export const typeScale = {
 
 export const TOUCH_SIZE = 44;
 
+export const pressFade = { opacity: 0.6, durationMs: 200 } as const;
+
 /** A column of content grows no wider, on tablets and desktops. */
 export const COLUMN_WIDTH = 640;
 

@@ -1,5 +1,5 @@
 import { useDrawerStatus } from 'expo-router/drawer';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { Activity, useEffect, useRef, type ReactNode } from 'react';
 import type { DrawerPanelProps } from './drawer-panel';
 
 /** Has the keyboard while it is open, and is out of Tab's way when closed. */
@@ -24,12 +24,14 @@ export function DrawerPanel({
   }, [isOpen]);
 
   return (
-    <div
-      ref={panel}
-      style={{ display: isOpen ? 'flex' : 'none', height: '100%' }}
-      onKeyDown={({ key }) => key === 'Escape' && onClose()}
-    >
-      {children}
-    </div>
+    <Activity mode={isOpen ? 'visible' : 'hidden'}>
+      <div
+        ref={panel}
+        style={{ display: 'flex', height: '100%' }}
+        onKeyDown={({ key }) => key === 'Escape' && onClose()}
+      >
+        {children}
+      </div>
+    </Activity>
   );
 }
