@@ -71,6 +71,10 @@ test.each([
     'the other names',
     `deviceid=${id}&location=17.48,78.32&valid=1&timestamp=${AT}`,
   ],
+  [
+    'a device with no accuracy estimate',
+    `id=${id}&${PLACE}&timestamp=${AT}&accuracy=NaN`,
+  ],
   ['an ISO time', `id=${id}&${PLACE}&timestamp=2027-01-13T12%3A29%3A00Z`],
   [
     'a bare + in a zone',

@@ -36,6 +36,18 @@ const numberSchema = v.message(
 const latitudeSchema = v.pipe(numberSchema, v.minValue(-90), v.maxValue(90));
 const longitudeSchema = v.pipe(numberSchema, v.minValue(-180), v.maxValue(180));
 
+// Some devices send NaN when they have no estimate.
+const accuracySchema = v.message(
+  v.union([
+    numberSchema,
+    v.pipe(
+      v.literal('NaN'),
+      v.transform(() => undefined),
+    ),
+  ]),
+  'must be a number',
+);
+
 const deviceIdSchema = v.pipe(v.string(), v.description("The tracker's key"));
 
 const parameters = {
@@ -53,7 +65,7 @@ const parameters = {
       v.object({ lat: latitudeSchema, lon: longitudeSchema }),
     ),
   ),
-  accuracy: v.optional(numberSchema),
+  accuracy: v.optional(accuracySchema),
   valid: v.optional(
     v.pipe(
       v.string(),
