@@ -10,6 +10,9 @@ if (process.env.NODE_ENV === 'production' && !/^(https?:\/)?\//.test(apiUrl)) {
   process.exit(1);
 }
 
+// Otherwise expo-router adds a 1 MB icon font on Android, for tabs the app lacks.
+process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = '1';
+
 const config = getDefaultConfig(__dirname);
 
 config.resolver.assetExts.push('woff2');

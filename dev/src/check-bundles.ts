@@ -6,6 +6,13 @@ const OUTPUT = join(import.meta.dirname, '../../apps/mobile/.cache/release');
 const PLATFORMS = ['android', 'ios', 'web'];
 const NOT_FOR_RELEASE = /^\/?(dev|e2e|bench)\/|\/test\/|\.test\./;
 
+// Two weights of three scripts.
+const EXPECTED_FONT_COUNT = 6;
+
+interface ExportMetadata {
+  fileMetadata: Record<'android' | 'ios', { assets: { ext: string }[] }>;
+}
+
 /** The project's own files in a platform's bundles, by their source maps. */
 function sourcesOf(platform: string): string[] {
   const folder = join(OUTPUT, '_expo/static/js', platform);
@@ -29,6 +36,19 @@ execSync(
     env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://api.example.org' },
   },
 );
+
+const { fileMetadata } = JSON.parse(
+  readFileSync(join(OUTPUT, 'metadata.json'), 'utf8'),
+) as ExportMetadata;
+
+for (const [platform, { assets }] of Object.entries(fileMetadata)) {
+  const fontCount = assets.filter(({ ext }) => ext === 'ttf').length;
+  if (fontCount !== EXPECTED_FONT_COUNT) {
+    throw new Error(
+      `The ${platform} release has ${fontCount} fonts, expected ${EXPECTED_FONT_COUNT}`,
+    );
+  }
+}
 
 for (const platform of PLATFORMS) {
   const sources = sourcesOf(platform);
