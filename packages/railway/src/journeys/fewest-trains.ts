@@ -52,6 +52,7 @@ function rideBack(
   arriveBy: Minute,
   onward?: Leg,
 ): void {
+  // Minutes are integers, so this includes an arrival at `arriveBy`.
   const inTimeCount = countBelow(stop.arrivalsIn, arriveBy + 1);
   for (let index = inTimeCount - 1; index >= 0; index--) {
     const last = stop.hopsIn[index];

@@ -27,7 +27,7 @@ interface Link {
   to: Stop;
   /** In order of departure. */
   hops: Hop[];
-  /** Of `hops`, for binary search. */
+  /** The departure of each of `hops`, for binary search. */
   departures: Minute[];
 }
 
@@ -37,7 +37,7 @@ export interface Stop {
   index: number;
   /** In order of arrival. */
   hopsIn: Hop[];
-  /** Of `hopsIn`, for binary search. */
+  /** The arrival of each of `hopsIn`, for binary search. */
   arrivalsIn: Minute[];
   links: Link[];
 }

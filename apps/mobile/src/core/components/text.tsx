@@ -1,7 +1,10 @@
 import { Children, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { getCachedStyle } from '../theme/cached-style';
-import { scriptOf, textStyle, type TextSize } from '../theme/text-style';
+import {
+  getCachedTextStyle,
+  scriptOf,
+  type TextSize,
+} from '../theme/text-style';
 import type { ColorName } from '../theme/tokens';
 import { useColors } from '../theme/use-colors';
 
@@ -17,21 +20,16 @@ interface Props extends TextProps {
 export function Text({
   size = 'body',
   color = 'text',
-  bold,
+  bold = false,
   struck,
   centered,
   style,
   ...props
 }: Props): ReactNode {
-  const colorValue = useColors()[color];
+  const colors = useColors();
   const words = Children.toArray(props.children)
     .filter((child) => typeof child === 'string')
     .join('');
-  const script = scriptOf(words);
-  const fontStyle = getCachedStyle([script, size, bold, colorValue], () => ({
-    ...textStyle(script, size, bold),
-    color: colorValue,
-  }));
   return (
     <NativeText
       {...props}
@@ -41,7 +39,7 @@ export function Text({
         /\d:\d/.test(words) && styles.tabular,
         struck && styles.struck,
         centered && styles.centered,
-        fontStyle,
+        getCachedTextStyle(scriptOf(words), size, bold, colors[color]),
         style,
       ]}
     />

@@ -1,4 +1,5 @@
 import type { Language } from '@jodi/railway/language';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { fonts } from './fonts';
 import { typeScale } from './tokens';
 
@@ -29,4 +30,24 @@ export function textStyle(
     fontSize: fontSize * fonts.magnification,
     lineHeight: lineHeight * fonts.magnification,
   };
+}
+
+const textStylesByKey = new Map<string, TextStyle>();
+
+/** `textStyle` with `color`. The web would compile an inline one at each render. */
+export function getCachedTextStyle(
+  script: Language,
+  size: TextSize,
+  isBold: boolean,
+  color: string,
+): TextStyle {
+  const key = `${script} ${size} ${isBold} ${color}`;
+  const cached = textStylesByKey.get(key);
+  if (cached) return cached;
+
+  const { text } = StyleSheet.create({
+    text: { ...textStyle(script, size, isBold), color },
+  });
+  textStylesByKey.set(key, text);
+  return text;
 }

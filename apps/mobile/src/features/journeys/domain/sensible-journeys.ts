@@ -46,5 +46,8 @@ export function sensibleJourneys(
   if (journeys.some(isSensible)) return journeys.filter(isSensible);
 
   const wholeDay = { start: window.start, end: window.start + DAY };
-  return planner.journeys(pair, wholeDay).some(isSensible) ? [] : journeys;
+  const hasSensibleJourneyInDay = planner
+    .journeys(pair, wholeDay)
+    .some(isSensible);
+  return hasSensibleJourneyInDay ? [] : journeys;
 }

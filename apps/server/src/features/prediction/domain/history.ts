@@ -14,8 +14,8 @@ export interface Visit extends VisitTimes {
   stationId: StationId;
 }
 
-/** How a train begins its way between two stations. Durations are in ms. */
-export interface StretchStart {
+/** Durations in ms. */
+export interface StretchTiming {
   /** How late the train set out. Negative when early. */
   delay: number;
   /** How long the timetable gives it. */
@@ -23,10 +23,10 @@ export interface StretchStart {
 }
 
 /** A train's way from one station to a later one. */
-export interface Stretch extends StationPair, StretchStart {}
+export interface Stretch extends StationPair, StretchTiming {}
 
 /** How a train covered a stretch. */
-export interface Passage extends StretchStart {
+export interface Passage extends StretchTiming {
   /** What was added to its delay. Negative when it made up time. */
   lost: number;
   endedAt: Instant;

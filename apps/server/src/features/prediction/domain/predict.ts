@@ -4,7 +4,7 @@ import {
   type Day,
   type Passage,
   type Stretch,
-  type StretchStart,
+  type StretchTiming,
 } from './history';
 import { outcomeOf } from './vote';
 
@@ -23,10 +23,10 @@ const ALLOWANCE_FALLOFF = 2;
 const JUST_AHEAD = { within: HOUR, weight: 5 };
 
 /** On this scale, 1 minute late is about as far from 0 as 24 is from 10. */
-const lateness = ({ delay }: StretchStart): number =>
+const lateness = ({ delay }: StretchTiming): number =>
   Math.asinh(delay / MINUTE);
 
-const allowanceGap = (a: StretchStart, b: StretchStart): number =>
+const allowanceGap = (a: StretchTiming, b: StretchTiming): number =>
   Math.abs(a.allowed - b.allowed);
 
 function counts(passage: Passage, stretch: Stretch, now: Instant): boolean {
