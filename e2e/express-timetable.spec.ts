@@ -24,6 +24,22 @@ test('acceptance 12: a dialog names the site, then the browser opens', async ({
   await expect(page).toHaveURL(`${site.url}/`);
 });
 
+test('a dialog closed by Escape does not return with the drawer', async ({
+  rider,
+  page,
+}) => {
+  await rider.open('/info');
+  await rider.button('Open menu').press('Enter');
+  await rider.button('Express Timetable').press('Enter');
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await rider.button('Cancel').press('Escape');
+  await rider.button('Open menu').click();
+
+  await expect(rider.button('Express Timetable')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('from the drawer, Cancel opens nothing and gives the focus back', async ({
   rider,
   page,

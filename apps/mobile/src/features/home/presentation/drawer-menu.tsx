@@ -1,5 +1,5 @@
 import { router, usePathname, type Href } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/core/components/icon';
@@ -27,6 +27,9 @@ export function DrawerMenu({ onClose }: Props): ReactNode {
   const pathname = usePathname();
   const { top, bottom, left } = useSafeAreaInsets();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+
+  // The web hides a closed drawer, which runs this cleanup but keeps the state.
+  useEffect(() => () => setIsDialogOpen(false), []);
 
   // Sections replace each other on the stack, so Back returns to Home.
   function navigateToSection(href: Href): void {
