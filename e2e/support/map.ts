@@ -27,6 +27,12 @@ export function aMap(page: Page) {
       return east.x - south.x;
     },
 
+    /** Proportional to the zoom, without the 1/64 px rounding of `span`. */
+    getLayerWidth: () =>
+      page
+        .getByTestId('pin-layer')
+        .evaluate((layer) => parseFloat(layer.style.width)),
+
     /** A click during the opening animation can miss its target. */
     waitForOpenSheet: () =>
       expect(page.getByTestId('AnimatedView')).toHaveCSS(
