@@ -1,6 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { startTransition, useOptimistic, type ReactNode } from 'react';
+import {
+  memo,
+  startTransition,
+  useCallback,
+  useOptimistic,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../i18n/locale';
 import { space } from '../theme/tokens';
@@ -10,55 +16,63 @@ import { TextField, type TextFieldProps } from './text-field';
 
 const MAX_QUERY_LENGTH = 80;
 
-/** A keystroke renders only this component. All else follows in a transition. */
-function OptimisticTextField({
+/**
+ * Shows each keystroke at once and reports it in a transition, so that results
+ * never hold up typing. `value` may trail the box; a submit event's text cannot.
+ */
+export function SearchField({
   value,
   onChangeText,
   ...props
 }: TextFieldProps): ReactNode {
   const [text, setOptimisticText] = useOptimistic(value);
-  const changeText = (newText: string): void =>
-    startTransition(() => {
-      setOptimisticText(newText);
-      onChangeText(newText);
-    });
-
-  return <TextField {...props} value={text} onChangeText={changeText} />;
-}
-
-/**
- * A box whose results never hold up typing. `value` may trail the box; a submit
- * event's text cannot.
- */
-export function SearchField(props: TextFieldProps): ReactNode {
-  const { t } = useLocale();
+  const changeText = useCallback(
+    (newText: string): void =>
+      startTransition(() => {
+        setOptimisticText(newText);
+        onChangeText(newText);
+      }),
+    [onChangeText, setOptimisticText],
+  );
 
   return (
-    <OptimisticTextField
+    <TextField
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
       enterKeyHint="search"
       maxLength={MAX_QUERY_LENGTH}
-      leading={
-        <View style={styles.lens}>
-          <Icon icon={Search} color="muted" size={20} />
-        </View>
-      }
-      trailing={
-        props.value !== '' && (
-          <IconButton
-            icon={X}
-            size={18}
-            color="muted"
-            label={t('common.clear')}
-            onPress={() => props.onChangeText('')}
-          />
-        )
-      }
+      leading={<SearchIcon />}
+      trailing={value !== '' && <ClearButton onChangeText={changeText} />}
+      value={text}
+      onChangeText={changeText}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({ lens: { paddingLeft: space.m } });
+// Both are memoized, so that a keystroke's own task renders only the input.
+const SearchIcon = memo(function SearchIcon(): ReactNode {
+  return (
+    <View style={styles.searchIcon}>
+      <Icon icon={Search} color="muted" size={20} />
+    </View>
+  );
+});
+
+const ClearButton = memo(function ClearButton({
+  onChangeText,
+}: Pick<TextFieldProps, 'onChangeText'>): ReactNode {
+  const { t } = useLocale();
+  return (
+    <IconButton
+      icon={X}
+      size={18}
+      color="muted"
+      label={t('common.clear')}
+      onPress={() => onChangeText('')}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ searchIcon: { paddingLeft: space.m } });

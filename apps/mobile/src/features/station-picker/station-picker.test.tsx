@@ -6,6 +6,14 @@ import { aPhone, press, sentences, wait } from '@/test/phone';
 
 const LINK = '/live?from=HTCY&to=SC';
 
+async function typeQuery(query: string) {
+  fireEvent.changeText(
+    screen.getByPlaceholderText('Station name or code'),
+    query,
+  );
+  await wait();
+}
+
 describe('choosing stations', () => {
   test('acceptance 2: the same station twice disables Show and says why', async () => {
     await aPhone().open('/live?from=BMT');
@@ -19,15 +27,31 @@ describe('choosing stations', () => {
   test('a search takes another name, and the trains wait for Show', async () => {
     await aPhone().open(LINK);
     await press(/^To,/);
-    fireEvent.changeText(
-      screen.getByPlaceholderText('Station name or code'),
-      ' nampally',
-    );
+    await typeQuery(' nampally');
     await press('Hyderabad, HYB');
     expect(sentences(/To Hyderabad/)).toEqual([]);
 
     await press('Show');
     expect(sentences(/To Hyderabad/)).toHaveLength(4);
+  });
+
+  test('a search hides the stations that do not match', async () => {
+    await aPhone().open(LINK);
+    await press(/^To,/);
+
+    await typeQuery('nampally');
+
+    expect(screen.queryByRole('button', { name: 'Begumpet, BMT' })).toBeNull();
+  });
+
+  test('clearing a search lists every station again', async () => {
+    await aPhone().open(LINK);
+    await press(/^To,/);
+    await typeQuery('nampally');
+
+    await press('Clear');
+
+    expect(screen.getByRole('button', { name: 'Begumpet, BMT' })).toBeVisible();
   });
 
   test('a swap ticks, and the pair is there after a restart', async () => {

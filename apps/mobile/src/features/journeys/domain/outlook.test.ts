@@ -214,6 +214,18 @@ describe('a change of trains', () => {
     expect(withDirect('A 08:05, C 08:25')).toEqual([]);
   });
 
+  test('may start on a late train whose scheduled end has passed', () => {
+    const { connections } = look('A-C', '07:58', {
+      trips: [
+        aTrip('late', 'Z 07:30, A 07:40, B 07:50'),
+        aTrip('onward', 'B 08:15, C 08:25'),
+        aTrip('direct', 'A 08:20, C 08:40'),
+      ],
+      rows: [aLiveTrain('late', 'Z 07:57', { delayMin: 20 })],
+    });
+    expect(connections).toEqual(['late 08:00 + onward 08:15']);
+  });
+
   test('is not a night on the platform, where the morning has a way', () => {
     const overnight = [
       aTrip('last', 'A 23:00, B 23:10'),

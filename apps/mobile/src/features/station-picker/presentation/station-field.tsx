@@ -7,7 +7,7 @@ import { useLocale } from '@/core/i18n/locale';
 import { sentence } from '@/core/i18n/phrases';
 import { space } from '@/core/theme/tokens';
 import { stationName } from '@/features/stations';
-// Starts the web's download of the library before the first tap.
+// Loads the library with the screen, where the web would wait for the first tap.
 import './dropdown';
 import { StationDropdown } from './station-dropdown';
 import { isVoiceOverOn, showStationSheet } from './voice-over-sheet';

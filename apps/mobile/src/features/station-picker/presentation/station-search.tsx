@@ -61,7 +61,7 @@ export function StationSearch({
         <ScrollView
           {...scrollProps}
           role="group"
-          aria-label={t('stations.search')}
+          accessibilityLabel={t('stations.search')}
         >
           {matches.map((station) => (
             <StationOption

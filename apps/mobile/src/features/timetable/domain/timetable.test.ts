@@ -1,5 +1,5 @@
-import { aCancellation, aLiveTrain, india } from '@jodi/railway/test';
-import { expect, test } from 'vitest';
+import { aCancellation, aLiveTrain, aTrip, india } from '@jodi/railway/test';
+import { describe, expect, test } from 'vitest';
 import { aPair, describeJourney, runsAt, type Railway } from '@/test/runs';
 import { timetableFor } from './timetable';
 
@@ -49,6 +49,27 @@ test('so does a window whose only train is cancelled', () => {
 test('a delay does not move a scheduled time', () => {
   const rows = [aLiveTrain('47188', 'LPI 18:05', { delayMin: 10 })];
   expect(list('HTCY-SC', '18:05', '18:15', { rows })).toEqual(['47188 18:12']);
+});
+
+describe('a connection that a direct train after the window overtakes', () => {
+  const trips = [
+    aTrip('first', 'A 08:00, B 08:10'),
+    aTrip('onward', 'B 08:40, C 08:50'),
+    aTrip('direct', 'A 08:10, C 08:30'),
+  ];
+
+  test('is not listed', () => {
+    expect(list('A-C', '07:55', '08:05', { trips })).toEqual([
+      'next: direct 08:10',
+    ]);
+  });
+
+  test('is listed if that train is cancelled', () => {
+    const rows = [aLiveTrain('direct', 'A 07:50', { state: 'cancelled' })];
+    expect(list('A-C', '07:55', '08:05', { trips, rows })).toEqual([
+      'first 08:00 + onward 08:40',
+    ]);
+  });
 });
 
 test('a trip with no direct train lists its connections', () => {

@@ -64,7 +64,7 @@ export function TimetableScreen(): ReactNode {
             }
           >
             {pair ? (
-              <Deferred key={`${pair.fromId} ${pair.toId}`}>
+              <Deferred key={`${pair.fromId} ${pair.toId} ${form.date}`}>
                 <Journeys pair={pair} window={window} trains={trains} />
               </Deferred>
             ) : (
