@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
-import { startTransition, useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useLinkParam } from '@/core/navigation/use-link-param';
+import { usePreparedMatcher } from '@/core/use-prepared-matcher';
 import { findLocalities, lookUp, type LookUp } from '../domain/look-up';
 
 interface LocalitySearch {
@@ -19,14 +20,7 @@ export function useLocalitySearch(): LocalitySearch {
   const [box, setBox] = useState({ linked, text: linked });
   if (box.linked !== linked) setBox({ linked, text: linked });
 
-  const [isIndexed, setIsIndexed] = useState(false);
-  useEffect(() => {
-    void findLocalities
-      .prepare()
-      .then(() => startTransition(() => setIsIndexed(true)));
-  }, []);
-
-  // A search would build the rest of the index in one go, between two keys.
+  const isIndexed = usePreparedMatcher(findLocalities) !== undefined;
   const searched = isIndexed ? box.text : linked;
 
   return {

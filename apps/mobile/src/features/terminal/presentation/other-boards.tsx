@@ -11,6 +11,7 @@ import { Section } from '@/core/components/section';
 import { Text } from '@/core/components/text';
 import { useLocale } from '@/core/i18n/locale';
 import { sentence } from '@/core/i18n/phrases';
+import { usePreparedMatcher } from '@/core/use-prepared-matcher';
 import { stationName } from '@/features/stations';
 import { createTrainFinder } from '../domain/find-trains';
 import { chooseBoard } from './board-choice';
@@ -39,16 +40,20 @@ export function OtherBoards({ code, terminal, query }: Props): ReactNode {
     () => createTrainFinder([...terminal.rows, ...first.rows, ...second.rows]),
     [terminal.rows, first.rows, second.rows],
   );
+  const preparedFinder = usePreparedMatcher(findTrains);
   // One pointer will do for today's run and tomorrow's.
   const found = new Map(
-    findTrains(query).map((row) => [
+    preparedFinder?.(query).map((row) => [
       `${row.terminalCode} ${row.kind} ${row.trainNo}`,
       row,
     ]),
   );
 
   if (found.size === 0) {
-    const reason = getMissingDataReason([terminal, first, second]);
+    const isIndexing = preparedFinder !== findTrains;
+    const reason = isIndexing
+      ? 'looking'
+      : getMissingDataReason([terminal, first, second]);
     return (
       <EmptyState
         icon={Search}

@@ -18,6 +18,7 @@ import { sentence } from '@/core/i18n/phrases';
 import { MenuButton } from '@/core/navigation/menu-button';
 import { radius, space } from '@/core/theme/tokens';
 import { useIsCramped } from '@/core/theme/use-is-cramped';
+import { usePreparedMatcher } from '@/core/use-prepared-matcher';
 import { findStations } from '@/features/station-picker';
 import type { Choice } from '../../domain/scene';
 import { Floating } from './floating';
@@ -36,7 +37,11 @@ export function StationSearch({ tool, isLoading, onChoose }: Props): ReactNode {
   const { t, local } = useLocale();
   const { height } = useWindowDimensions();
   const [query, setQuery] = useState('');
-  const matches = findStations(query).slice(0, MOST_MATCHES);
+  const hasQuery = query.trim() !== '';
+  const preparedFinder = usePreparedMatcher(
+    hasQuery ? findStations : undefined,
+  );
+  const matches = preparedFinder?.(query).slice(0, MOST_MATCHES);
 
   function choose(station: Station | undefined): void {
     if (!station) return;
@@ -60,7 +65,7 @@ export function StationSearch({ tool, isLoading, onChoose }: Props): ReactNode {
         }
       />
       <View style={styles.edge}>{isLoading && <ProgressStrip />}</View>
-      {query.trim() !== '' && (
+      {hasQuery && matches && (
         <ScrollView
           style={{ maxHeight: height * ABOVE_KEYBOARD }}
           keyboardShouldPersistTaps="handled"
