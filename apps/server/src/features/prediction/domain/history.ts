@@ -1,8 +1,8 @@
 import type { StationId, StationPair } from '@jodi/railway/network';
 import type { Instant } from '@jodi/railway/time';
 import {
+  joinVisits,
   packVisits,
-  unpackVisits,
   type IndexedVisit,
   type PackedVisits,
   type Timing,
@@ -52,13 +52,13 @@ export function createDay(runs: readonly (readonly Visit[])[]): Day {
 
 const getDelay = ({ at, scheduledAt }: Timing): number => at - scheduledAt;
 
-export function getPassage(from: VisitTimes, to: VisitTimes): Passage {
-  const delay = getDelay(from.departure);
+export function getPassage(departure: Timing, arrival: Timing): Passage {
+  const delay = getDelay(departure);
   return {
     delay,
-    allowed: to.arrival.scheduledAt - from.departure.scheduledAt,
-    lost: getDelay(to.arrival) - delay,
-    endedAt: to.arrival.at,
+    allowed: arrival.scheduledAt - departure.scheduledAt,
+    lost: getDelay(arrival) - delay,
+    endedAt: arrival.at,
   };
 }
 
@@ -71,11 +71,7 @@ export function listPassages(
   const toVisits = day.get(toId);
   if (!fromVisits || !toVisits) return [];
 
-  const toVisitsByRun = new Map(
-    unpackVisits(toVisits).map((visit) => [visit.runIndex, visit]),
+  return joinVisits(fromVisits, toVisits).map(({ departure, arrival }) =>
+    getPassage(departure, arrival),
   );
-  return unpackVisits(fromVisits).flatMap((from) => {
-    const to = toVisitsByRun.get(from.runIndex);
-    return to && to.visitIndex > from.visitIndex ? getPassage(from, to) : [];
-  });
 }
