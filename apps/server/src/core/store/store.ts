@@ -43,8 +43,12 @@ export async function openStore(
     read: <State>({ name }: View<State>) => held.get(name)?.state as State,
   };
 
-  const isFresh = ({ name }: View): boolean =>
-    performance.now() - (held.get(name)?.loadedAt ?? -Infinity) <= staleAfter;
+  function isFresh(checkedViews = views): boolean {
+    const oldestAllowed = performance.now() - staleAfter;
+    return checkedViews.every(
+      ({ name }) => (held.get(name)?.loadedAt ?? -Infinity) >= oldestAllowed,
+    );
+  }
 
   async function reload(names: Iterable<string> = held.keys()): Promise<void> {
     await Promise.all(
@@ -79,7 +83,7 @@ export async function openStore(
   return {
     context,
     isConnected: subscription.isConnected,
-    isFresh: (some = views) => some.every(isFresh),
+    isFresh,
     async transact(work) {
       const names = new Set<string>();
       const changed = ({ name }: View): void => void names.add(name);
