@@ -1,7 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { network } from '@jodi/railway/bundled/network';
 import { useState, type ReactNode } from 'react';
-import { Deferred } from '@/core/components/deferred';
 import { EmptyState } from '@/core/components/empty-state';
 import { Note } from '@/core/components/note';
 import { Screen } from '@/core/components/screen';
@@ -27,7 +26,6 @@ export function TimetableScreen(): ReactNode {
   const trains = useTrains();
   const stations = usePairChoice();
   const [choice, setChoice] = useState<WindowChoice>({});
-  const { pair } = stations;
   const { now } = trains;
   const form = formFor(choice, now);
   const window = windowOf(form);
@@ -63,10 +61,8 @@ export function TimetableScreen(): ReactNode {
               </Text>
             }
           >
-            {pair ? (
-              <Deferred key={`${pair.fromId} ${pair.toId} ${form.date}`}>
-                <Journeys pair={pair} window={window} trains={trains} />
-              </Deferred>
+            {stations.pair ? (
+              <Journeys pair={stations.pair} window={window} trains={trains} />
             ) : (
               <EmptyState icon={Clock} message={t('timetable.prompt')} />
             )}
