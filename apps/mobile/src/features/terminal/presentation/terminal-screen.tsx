@@ -8,6 +8,7 @@ import { SectionHeading } from '@/core/components/section-heading';
 import { FeedBanner } from '@/core/feed/feed-banner';
 import { FeedStamp } from '@/core/feed/feed-stamp';
 import { useLocale } from '@/core/i18n/locale';
+import { usePreparedMatcher } from '@/core/use-prepared-matcher';
 import { LanguageToggle } from '@/features/preferences';
 import { createTrainFinder } from '../domain/find-trains';
 import { useBoardChoice } from './board-choice';
@@ -22,11 +23,15 @@ export function TerminalScreen(): ReactNode {
   const choice = useBoardChoice();
   const terminal = useTerminal(choice.code);
   const { feed, age, rows } = terminal;
-  const [query, setQuery] = useState('');
+  const [text, setText] = useState('');
   const findTrains = useMemo(
     () => createTrainFinder(rows.filter(({ kind }) => kind === choice.kind)),
     [rows, choice.kind],
   );
+  // Only the first search waits for its index, so a poll never blanks the results.
+  const canSearch =
+    usePreparedMatcher(text ? findTrains : undefined) !== undefined;
+  const query = canSearch ? text : '';
   const found = findTrains(query);
   const isTight = useIsTight();
 
@@ -36,8 +41,8 @@ export function TerminalScreen(): ReactNode {
         <BoardTabs {...choice} />
         <SearchField
           label={t('terminal.search')}
-          value={query}
-          onChangeText={setQuery}
+          value={text}
+          onChangeText={setText}
           onFocus={() => void findTrains.prepare()}
         />
         <FeedBanner feed={feed} now={age.now} />
