@@ -127,13 +127,24 @@ test("Secunderabad's slow answer does not land on Kacheguda's board", async () =
   expect(phone.stored.get(`jodi-rail/cache${KCG}`)).not.toContain('12760');
 });
 
-test('a search leads to the terminal at which the train calls', async () => {
-  await aPhoneAtTheTerminals().open('/terminal?kind=arr');
+async function searchOpenBoard(query: string) {
   fireEvent.changeText(
     screen.getByLabelText('Train number, name or place'),
-    '12797',
+    query,
   );
   await wait();
+}
+
+/** Their feeds answer in one step, and their index is built in the next. */
+async function waitForOtherBoards() {
+  await wait();
+  await wait();
+}
+
+test('a search leads to the terminal at which the train calls', async () => {
+  await aPhoneAtTheTerminals().open('/terminal?kind=arr');
+  await searchOpenBoard('12797');
+  await waitForOtherBoards();
   await press('Express, 12797, Leaves from Kacheguda');
 
   expect(screen.getByRole(TAB_ROLE, { name: 'Kacheguda' })).toBeSelected();
@@ -145,11 +156,8 @@ test('a search does not report "no match" while the other boards are unavailable
   await phone.open('/terminal');
   await phone.setOnline(false);
 
-  fireEvent.changeText(
-    screen.getByLabelText('Train number, name or place'),
-    '12797',
-  );
-  await wait();
+  await searchOpenBoard('12797');
+  await waitForOtherBoards();
 
   expect(screen.getByText(/^The board could not be loaded/)).toBeVisible();
 });
