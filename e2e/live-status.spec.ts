@@ -1,5 +1,6 @@
 import { aLiveTrain, india, iso } from '@jodi/railway/test';
 import { fixturesFor } from '../dev/src/fixtures';
+import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 
 const FEED = '/live/commuter';
@@ -55,6 +56,13 @@ test('acceptance 6: in Telugu, station names and statuses are in Telugu', async 
   await expect(page.locator('html')).toHaveAttribute('lang', 'te');
 });
 
+/** The fare's ₹ is the last thing that the screen downloads a font for. */
+async function waitForAssets(page: Page) {
+  await expect(page.getByText('₹').first()).toBeVisible();
+  await page.evaluate(() => document.fonts.ready);
+  await page.waitForLoadState('networkidle');
+}
+
 test('acceptance 11: airplane mode keeps the cached list, under a banner, as it ages', async ({
   context,
   page,
@@ -64,6 +72,7 @@ test('acceptance 11: airplane mode keeps the cached list, under a banner, as it 
   site.rows[FEED] = [LATE_47188];
   await rider.open(LINK, '18:04');
   await expect(rider.button(/4 min late, .*47188/)).toBeVisible();
+  await waitForAssets(page);
 
   await context.setOffline(true);
   await expect(page.getByText(/^Updated 18:0\d, offline$/)).toBeVisible();
@@ -89,6 +98,7 @@ test('acceptance 11: a first load offline says that live data is unavailable, wi
 }) => {
   await page.route(`**${FEED}`, (route) => route.abort('internetdisconnected'));
   await rider.open(LINK);
+  await waitForAssets(page);
   await context.setOffline(true);
 
   await expect(page.getByRole('alert')).toContainText('Live data unavailable');
