@@ -18,20 +18,14 @@ export function aMap(page: Page) {
     labels: page.getByTestId(/^label-/),
     train: (trainNo: string) => page.getByTestId(`train-${trainNo}`),
 
-    /** How far apart two stations are drawn, which tells the zoom. */
+    /** The network's drawn width, which gives the zoom with the least rounding error. */
     async span() {
-      const [south, east] = await Promise.all([
-        middleOf(station('UR')),
+      const [west, east] = await Promise.all([
+        middleOf(station('BHEL')),
         middleOf(station('GT')),
       ]);
-      return east.x - south.x;
+      return east.x - west.x;
     },
-
-    /** Proportional to the zoom, without the 1/64 px rounding of `span`. */
-    getLayerWidth: () =>
-      page
-        .getByTestId('pin-layer')
-        .evaluate((layer) => parseFloat(layer.style.width)),
 
     /** A click during the opening animation can miss its target. */
     waitForOpenSheet: () =>

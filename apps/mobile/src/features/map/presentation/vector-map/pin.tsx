@@ -25,7 +25,7 @@ export function PinLayer({
     height: LAYER_SIZE_KM * scale.get(),
   }));
   return (
-    <Animated.View testID="pin-layer" style={[styles.layer, offset, size]}>
+    <Animated.View style={[styles.layer, offset, size]}>
       {children}
     </Animated.View>
   );
